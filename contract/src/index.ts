@@ -1,0 +1,15 @@
+export * from './counties.ts';
+export * from './cursor.ts';
+export * from './dates.ts';
+export * from './errors.ts';
+export { countCharacters } from './fields.ts';
+export * from './geo.ts';
+export * from './limits.ts';
+export * from './listing.ts';
+export * from './messages.ts';
+export * from './phone.ts';
+export * from './posting.ts';
+export * from './queries.ts';
+export * from './signIn.ts';
+export * from './wording.ts';
+export * from './words.ts';
