@@ -1,0 +1,38 @@
+import compress from '@fastify/compress';
+import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { replyWithError } from './http/errorReply.ts';
+import { healthRoutes } from './http/health.ts';
+import { notFound } from './http/HttpError.ts';
+import { RouteLog } from './http/logging.ts';
+import { listingRoutes } from './listings/routes.ts';
+import { matchRoutes } from './matches/routes.ts';
+import { photoRoutes } from './photos/routes.ts';
+import { searchRoutes } from './search/routes.ts';
+import type { Services } from './services.ts';
+
+const JSON_BODY_MAX_BYTES = 64 * 1024;
+/** A little longer than the app allows for an upload. */
+const REQUEST_TIMEOUT_MS = 130_000;
+
+const SUBJECTS = [healthRoutes, searchRoutes, listingRoutes, matchRoutes, photoRoutes];
+
+export type LoggerOptions = FastifyServerOptions['logger'];
+
+export function buildApp(services: Services, logger: LoggerOptions = true): FastifyInstance {
+  const app = fastify({
+    logger,
+    logController: new RouteLog(),
+    bodyLimit: JSON_BODY_MAX_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: (_address, hop) => hop < services.config.TRUST_PROXY,
+    frameworkErrors: replyWithError,
+  });
+
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw notFound('There is nothing at this address');
+  });
+  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  for (const routes of SUBJECTS) app.register(routes, services);
+  return app;
+}

@@ -1,0 +1,57 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Connection = NodePgDatabase & { $client: pg.PoolClient };
+export type Queryable = Database | Connection;
+
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+/** Both run out before the app's own 15 s, so that the app hears why. */
+const CONNECT_TIMEOUT_MS = 4000;
+const QUERY_TIMEOUT_MS = 10_000;
+
+/** SQLSTATE classes: a broken connection, no resources left, a shutdown or cancellation. */
+const OUTAGE_CODES = /^(08|53|57)/;
+
+class NoConnectionError extends Error {}
+
+/** pg drops a broken connection and rejects its query. Unheard, the event would end the process. */
+function ignoreBrokenConnection(): void {}
+
+export function openDatabase(url: string, options: pg.PoolConfig = {}): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    ...options,
+  });
+  pool.on('error', ignoreBrokenConnection);
+  pool.on('connect', (client) => client.on('error', ignoreBrokenConnection));
+  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/** Unlike Drizzle's own handle, this one exposes its client, so other libraries can join in. */
+export async function inTransaction<Result>(
+  db: Database,
+  work: (transaction: Connection) => Promise<Result>,
+): Promise<Result> {
+  const client = await db.$client.connect().catch((cause: unknown) => {
+    throw new NoConnectionError('No connection to the database', { cause });
+  });
+  try {
+    const connection = drizzle(client, DRIZZLE_OPTIONS);
+    return await connection.transaction(() => work(connection));
+  } finally {
+    client.release();
+  }
+}
+
+/** Tells a database that is away from one that refused our query. */
+export function isDatabaseOutage(error: unknown): boolean {
+  if (error instanceof NoConnectionError) return true;
+  if (!(error instanceof DrizzleQueryError)) return false;
+  if (!(error.cause instanceof pg.DatabaseError)) return true;
+  return OUTAGE_CODES.test(error.cause.code ?? '');
+}

@@ -1,0 +1,41 @@
+import { mkdir, rm } from 'node:fs/promises';
+import { readConfig } from '../../server/src/config.ts';
+import { createServer } from '../../server/src/server.ts';
+import { createSurroundings } from './surroundings.ts';
+
+/** Starts the real server in this process. Its log lines go into `logs`. */
+export async function listen(settings, logs = [], extend = () => {}) {
+  const config = readConfig(settings);
+  const app = await createServer(config, { stream: { write: (line) => logs.push(line) } });
+  extend(app);
+  await app.listen({ host: config.HOST, port: config.PORT });
+  return app;
+}
+
+async function empty({ sql, photoFolder, inbox }) {
+  const tables = await sql(`select tablename from pg_tables where schemaname = 'public'`);
+  await sql(`truncate ${tables.map(({ tablename }) => tablename).join()}`);
+  await rm(photoFolder, { recursive: true, force: true });
+  await mkdir(photoFolder);
+  await inbox.start();
+  inbox.mails.length = 0;
+}
+
+export async function startRealServer({ port, settings, extend } = {}) {
+  const surroundings = await createSurroundings(port);
+  const logs = [];
+  const app = await listen({ ...surroundings.settings, ...settings }, logs, extend);
+
+  return {
+    ...surroundings,
+    logs,
+    async reset() {
+      await empty(surroundings);
+      logs.length = 0;
+    },
+    async stop() {
+      await app.close();
+      await surroundings.dispose();
+    },
+  };
+}
