@@ -1,12 +1,18 @@
 import compress from '@fastify/compress';
 import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { authRoutes } from './auth/routes.ts';
+import { contactRoutes } from './contact/routes.ts';
+import { feedbackRoutes } from './feedback/routes.ts';
 import { replyWithError } from './http/errorReply.ts';
 import { healthRoutes } from './http/health.ts';
 import { notFound } from './http/HttpError.ts';
 import { RouteLog } from './http/logging.ts';
 import { listingRoutes } from './listings/routes.ts';
 import { matchRoutes } from './matches/routes.ts';
+import { pageRoutes } from './page/routes.ts';
 import { photoRoutes } from './photos/routes.ts';
+import { placeRoutes } from './places/routes.ts';
+import { postingRoutes } from './posting/routes.ts';
 import { searchRoutes } from './search/routes.ts';
 import type { Services } from './services.ts';
 
@@ -14,7 +20,19 @@ const JSON_BODY_MAX_BYTES = 64 * 1024;
 /** A little longer than the app allows for an upload. */
 const REQUEST_TIMEOUT_MS = 130_000;
 
-const SUBJECTS = [healthRoutes, searchRoutes, listingRoutes, matchRoutes, photoRoutes];
+const SUBJECTS = [
+  healthRoutes,
+  searchRoutes,
+  listingRoutes,
+  matchRoutes,
+  photoRoutes,
+  placeRoutes,
+  authRoutes,
+  postingRoutes,
+  contactRoutes,
+  feedbackRoutes,
+  pageRoutes,
+];
 
 export type LoggerOptions = FastifyServerOptions['logger'];
 

@@ -4,6 +4,9 @@ import { buildApp, type LoggerOptions } from './app.ts';
 import type { Config } from './config.ts';
 import { openDatabase } from './db/connection.ts';
 import { migrateDatabase } from './db/migrate.ts';
+import { startWorker } from './jobs/worker.ts';
+import { createMailer } from './mail/mailer.ts';
+import { loadGeocoder } from './places/geocoder.ts';
 
 /** The app on its real services, migrated and ready to listen. Closing it closes them. */
 export async function createServer(
@@ -14,7 +17,12 @@ export async function createServer(
   await migrateDatabase(config.DATABASE_URL);
 
   const db = openDatabase(config.DATABASE_URL);
-  const app = buildApp({ db, config }, logger);
-  app.addHook('onClose', () => db.$client.end());
+  const services = { db, mailer: createMailer(config), geocoder: loadGeocoder(), config };
+  const app = buildApp(services, logger);
+  const worker = await startWorker(services, app.log);
+  app.addHook('onClose', async () => {
+    await worker.stop();
+    await db.$client.end();
+  });
   return app;
 }

@@ -1,4 +1,5 @@
 import { mkdir, rm } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 import { readConfig } from '../../server/src/config.ts';
 import { createServer } from '../../server/src/server.ts';
 import { createSurroundings } from './surroundings.ts';
@@ -12,7 +13,17 @@ export async function listen(settings, logs = [], extend = () => {}) {
   return app;
 }
 
+/** A mail still on its way would land in the next test's inbox. */
+async function drainJobs(sql) {
+  await sql(`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`);
+  const running = await sql('select from graphile_worker.jobs');
+  if (running.length === 0) return;
+  await setTimeout(20);
+  await drainJobs(sql);
+}
+
 async function empty({ sql, photoFolder, inbox }) {
+  await drainJobs(sql);
   const tables = await sql(`select tablename from pg_tables where schemaname = 'public'`);
   await sql(`truncate ${tables.map(({ tablename }) => tablename).join()}`);
   await rm(photoFolder, { recursive: true, force: true });

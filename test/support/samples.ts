@@ -58,3 +58,8 @@ export function messageFields(changes = {}) {
     ...changes,
   };
 }
+
+export function feedbackFields(changes = {}) {
+  const deviceId = '0b9f6c1e-6a4b-4c55-9a57-0d5f3f1f7a10';
+  return { body: 'The map is very handy.', appVersion: '1.0.0', deviceId, ...changes };
+}

@@ -29,6 +29,9 @@ function databaseHelpers(db) {
     sql,
     insertListings,
     insertListing: async (row = {}) => (await insertListings([row]))[0],
+    /** Jobs that have failed and are waiting to be tried again. */
+    waitingJobs: () =>
+      sql('select * from graphile_worker.jobs where attempts > 0 and locked_at is null'),
     setStatus: (id, status) => sql('update listings set status = $2 where id = $1', [id, status]),
   };
 }

@@ -14,6 +14,7 @@ const QUERY_TIMEOUT_MS = 10_000;
 
 /** SQLSTATE classes: a broken connection, no resources left, a shutdown or cancellation. */
 const OUTAGE_CODES = /^(08|53|57)/;
+const FOREIGN_KEY_VIOLATION = '23503';
 
 class NoConnectionError extends Error {}
 
@@ -54,4 +55,10 @@ export function isDatabaseOutage(error: unknown): boolean {
   if (!(error instanceof DrizzleQueryError)) return false;
   if (!(error.cause instanceof pg.DatabaseError)) return true;
   return OUTAGE_CODES.test(error.cause.code ?? '');
+}
+
+/** A write found that its listing or poster had been deleted a moment before. */
+export function lostItsParentRow(error: unknown): boolean {
+  if (!(error instanceof DrizzleQueryError)) return false;
+  return error.cause instanceof pg.DatabaseError && error.cause.code === FOREIGN_KEY_VIOLATION;
 }

@@ -1,13 +1,14 @@
 import { describeBadInput } from '@lorg/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
-import { isDatabaseOutage } from '../db/connection.ts';
-import { HttpError } from './HttpError.ts';
+import { isDatabaseOutage, lostItsParentRow } from '../db/connection.ts';
+import { HttpError, notFound } from './HttpError.ts';
 import { describeFailure } from './logging.ts';
 
 function toHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
   if (error instanceof ZodError) return new HttpError(400, describeBadInput(error));
+  if (lostItsParentRow(error)) return notFound('That has just been deleted');
   if (isDatabaseOutage(error)) {
     return new HttpError(503, { code: 'unavailable', message: 'Lorg is unavailable just now' });
   }

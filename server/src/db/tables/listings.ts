@@ -98,3 +98,6 @@ export const listings = pgTable(
 );
 
 export type ListingRow = typeof listings.$inferSelect;
+
+/** Outlives each listing, so that nobody can post under a link that people have already shared. */
+export const usedListingIds = pgTable('used_listing_ids', { id: uuid().primaryKey() });
