@@ -48,6 +48,9 @@ export interface Listing extends ListingSummary {
   webUrl: string;
 }
 
+/** A whole listing, or only its summary while the rest is loading or out of reach. */
+export type KnownListing = ListingSummary & Partial<Listing>;
+
 export interface ListingPage {
   listings: ListingSummary[];
   nextCursor: string | null;

@@ -1,5 +1,5 @@
 import { formatDay } from './dates.ts';
-import type { Listing, ListingSummary, PetType, Place } from './listing.ts';
+import type { KnownListing, ListingSummary, PetType, Place } from './listing.ts';
 
 export interface Fact {
   label: string;
@@ -30,19 +30,22 @@ export function headlineOf(listing: ListingSummary): string {
   return `${capitalise(listing.type)} ${petNoun(listing.petType)} in ${describePlace(listing)}`;
 }
 
-/** The details that the Pet tab and the web page both list. */
-export function factsOf(listing: Listing): Fact[] {
-  return [
-    { label: 'Pet type', value: capitalise(listing.petType) },
-    { label: 'Name', value: listing.petName ?? NOT_GIVEN },
-    { label: 'Breed', value: listing.breed ?? NOT_GIVEN },
-    { label: 'Colour', value: capitalise(listing.colour) },
-    { label: 'Sex', value: capitalise(listing.sex) },
-    { label: 'Age', value: capitalise(listing.ageBand) },
-    { label: 'Microchipped', value: capitalise(listing.microchipped) },
-    { label: `Date ${listing.type}`, value: formatDay(listing.eventDate) },
-    { label: 'Town', value: listing.town },
-    { label: 'County', value: listing.county },
-    { label: 'Status', value: capitalise(listing.status) },
-  ];
+/** The details that the Pet tab and the web page both list. A summary gives those that it knows. */
+export function factsOf(listing: KnownListing): Fact[] {
+  const values = {
+    'Pet type': listing.petType,
+    Name: listing.petName ?? NOT_GIVEN,
+    Breed: listing.breed ?? NOT_GIVEN,
+    Colour: listing.colour,
+    Sex: listing.sex,
+    Age: listing.ageBand,
+    Microchipped: listing.microchipped,
+    [`Date ${listing.type}`]: formatDay(listing.eventDate),
+    Town: listing.town,
+    County: listing.county,
+    Status: listing.status,
+  };
+  return Object.entries(values).flatMap(([label, value]) =>
+    value ? [{ label, value: capitalise(value) }] : [],
+  );
 }
