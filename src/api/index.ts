@@ -1,0 +1,8 @@
+export { isGone, toApiError, type ApiError } from './ApiError';
+export { DataProvider } from './DataProvider';
+export * from './filters';
+export { KEYS } from './keys';
+export { updateSeen, useSeen } from './offlineCache';
+export { useApi, type PublicApi } from './publicApi';
+export { addMapped, addOwn, addSearched, allSeen, forget, without, type Seen } from './seen';
+export { useIsOnline } from './useIsOnline';

@@ -1,0 +1,3 @@
+export { DeviceContext, oncePerDevice, useDevice } from './context';
+export type * from './device';
+export { createSavedStore } from './savedStore';
