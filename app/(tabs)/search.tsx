@@ -1,0 +1,1 @@
+export { PetSearchScreen as default } from '@/features/search';

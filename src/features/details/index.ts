@@ -1,0 +1,2 @@
+export { DetailsScreen } from './DetailsScreen';
+export { PhotoViewerScreen } from './PhotoViewerScreen';

@@ -1,0 +1,13 @@
+import { isGone, toApiError } from '@/api';
+import { showToast } from '@/ui';
+
+/** The one path for a failed call. Retry is offered only where trying again could help. */
+export function announceFailure(error: unknown, retry: () => void): void {
+  const { message, isWorthRetrying } = toApiError(error);
+  showToast(message, isWorthRetrying ? { label: 'Retry', onPress: retry } : undefined);
+}
+
+/** A listing that is gone is an answer, not a failure, and its screen says so. */
+export function announceReadFailure(error: unknown, retry: () => void): void {
+  if (!isGone(error)) announceFailure(error, retry);
+}

@@ -1,0 +1,3 @@
+export { announceFailure, announceReadFailure } from './announceFailure';
+export { LoadFailure } from './LoadFailure';
+export { OfflineNote } from './OfflineNote';

@@ -1,0 +1,1 @@
+export { PetSearchScreen } from './PetSearchScreen';

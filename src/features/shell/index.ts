@@ -1,0 +1,4 @@
+export { AppFrame } from './AppFrame';
+export { CrashScreen } from './CrashScreen';
+export { MainTabs } from './MainTabs';
+export { UnknownLinkScreen } from './UnknownLinkScreen';
