@@ -14,12 +14,19 @@ export function databaseName(url: string): string {
   return decodeURIComponent(new URL(url).pathname.slice(1));
 }
 
+function explainNoServer(cause: NodeJS.ErrnoException): never {
+  const problem = `Cannot use PostgreSQL at ${new URL(DATABASE_URL).host} (${cause.message || cause.code}).`;
+  throw new Error(
+    `${problem} Start it, or set DATABASE_URL=postgres://user:password@host:5432/lorg`,
+  );
+}
+
 export async function askServer(query: string, values: string[] = []): Promise<pg.QueryResult> {
   const client = new pg.Client({
     connectionString: siblingDatabaseUrl('postgres'),
     connectionTimeoutMillis: 5000,
   });
-  await client.connect();
+  await client.connect().catch(explainNoServer);
   return client.query(query, values).finally(() => client.end());
 }
 
