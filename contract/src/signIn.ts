@@ -17,8 +17,10 @@ export const codeAnswerSchema = codeRequestSchema.extend({
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 export type CodeAnswer = z.infer<typeof codeAnswerSchema>;
 
-export interface Session {
-  token: string;
-  posterId: string;
-  expiresAt: string;
-}
+export const sessionSchema = z.object({
+  token: z.string(),
+  posterId: z.string(),
+  expiresAt: z.string(),
+});
+
+export type Session = z.infer<typeof sessionSchema>;

@@ -48,6 +48,11 @@ export function toApiError(error: unknown): ApiError {
   return new ApiError('unreachable', 'Could not reach Lorg');
 }
 
+export function isAboutField(error: unknown, field: string): boolean {
+  return error instanceof ApiError && field in error.fields;
+}
+
+/** A link whose id was cut short names no listing either. */
 export function isGone(error: unknown): boolean {
-  return error instanceof ApiError && error.kind === 'gone';
+  return (error instanceof ApiError && error.kind === 'gone') || isAboutField(error, 'id');
 }

@@ -1,10 +1,8 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { Icon } from './Icon';
 import type { ChoiceProps } from './options';
 import { OptionSheet, type OptionSheetProps } from './OptionSheet';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Pill } from './Pill';
 
 interface Props<Value> extends ChoiceProps<Value> {
   /** What the pill says while it filters nothing. */
@@ -21,8 +19,6 @@ export function FilterPill<Value>({
   const [isOpen, setIsOpen] = useState(false);
   const chosen = choice.options.find(({ value }) => value === choice.value);
   const isFiltering = chosen !== choice.options[0];
-  const ground = isFiltering ? 'border-accent bg-accent-tint' : 'border-line bg-surface';
-  const tone = isFiltering ? 'accent' : 'ink';
 
   function open(): void {
     Keyboard.dismiss();
@@ -31,16 +27,13 @@ export function FilterPill<Value>({
 
   return (
     <>
-      <Touchable
+      <Pill
         aria-label={`${choice.label}: ${chosen?.label}`}
+        text={chosen && isFiltering ? chosen.label : idleText}
+        isOn={isFiltering}
+        endIcon="chevron-down"
         onPress={open}
-        className={`min-h-11 flex-row items-center gap-1 rounded-full border px-3 ${ground}`}
-      >
-        <Text variant="label" tone={tone}>
-          {isFiltering ? chosen?.label : idleText}
-        </Text>
-        <Icon name="chevron-down" size={14} tone={tone} />
-      </Touchable>
+      />
       {isOpen && <Sheet {...choice} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -1,6 +1,9 @@
 export { Badge } from './Badge';
 export { BottomSheet } from './BottomSheet';
 export { Button, type ButtonProps } from './Button';
+export { ChoiceField } from './ChoiceField';
+export { ConfirmSheet } from './ConfirmSheet';
+export { FIELD_BOX, FieldFrame } from './FieldFrame';
 export { FilterPill } from './FilterPill';
 export { Hint } from './Hint';
 export { Icon, type IconName } from './Icon';
@@ -17,6 +20,7 @@ export { SearchField } from './SearchField';
 export { Segments } from './Segments';
 export { Spinner } from './Spinner';
 export { Text } from './Text';
+export { EMAIL_INPUT, TextField } from './TextField';
 export { showToast } from './toast';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';

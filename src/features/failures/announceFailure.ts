@@ -1,4 +1,4 @@
-import { isGone, toApiError } from '@/api';
+import { isAboutField, isGone, toApiError } from '@/api';
 import { showToast } from '@/ui';
 
 /** The one path for a failed call. Retry is offered only where trying again could help. */
@@ -7,7 +7,7 @@ export function announceFailure(error: unknown, retry: () => void): void {
   showToast(message, isWorthRetrying ? { label: 'Retry', onPress: retry } : undefined);
 }
 
-/** A listing that is gone is an answer, not a failure, and its screen says so. */
+/** A listing that is gone, or a pin that is abroad, is an answer, and its screen shows it. */
 export function announceReadFailure(error: unknown, retry: () => void): void {
-  if (!isGone(error)) announceFailure(error, retry);
+  if (!isGone(error) && !isAboutField(error, 'lat')) announceFailure(error, retry);
 }

@@ -1,8 +1,11 @@
+import { useReturnToInterruptedForm } from '@/features/posting';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { FloatingTabs, TABS } from './FloatingTabs';
 
 export function MainTabs(): ReactNode {
+  useReturnToInterruptedForm();
+
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabs {...props} />}>
       {TABS.map(({ route }) => (

@@ -1,0 +1,3 @@
+export { PosterOnly } from './PosterOnly';
+export { useSession, useSessionStore } from './session';
+export { usePosterApi } from './usePosterApi';
