@@ -1,8 +1,14 @@
-import { OfflineNote } from '@/features/failures';
-import { PageBody } from '@/ui';
+import { ContactTab, ShareTab } from '@/features/contact';
+import { OfflineNote, OnlineButton } from '@/features/failures';
+import { optionsOf, PageBody, Segments } from '@/ui';
 import type { KnownListing } from '@lorg/contract';
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { PetTab } from './PetTab';
+
+const TABS = { pet: PetTab, contact: ContactTab, share: ShareTab };
+const OPTIONS = optionsOf(['pet', 'contact', 'share']);
 
 interface Props {
   listing: KnownListing;
@@ -11,10 +17,30 @@ interface Props {
 }
 
 export function DetailsTabs({ listing, isOutOfReach, onRetry }: Props): ReactNode {
+  const [tab, setTab] = useState<keyof typeof TABS>('pet');
+  const Tab = TABS[tab];
+
+  function report(): void {
+    router.navigate({ pathname: '/feedback', params: { report: listing.webUrl } });
+  }
+
   return (
-    <PageBody>
-      {isOutOfReach && <OfflineNote onRetry={onRetry} />}
-      <PetTab listing={listing} />
-    </PageBody>
+    <>
+      <View className="px-4 pb-2">
+        <Segments role="tab" label="Details" options={OPTIONS} value={tab} onChange={setTab} />
+      </View>
+      <PageBody key={tab}>
+        {isOutOfReach && <OfflineNote onRetry={onRetry} />}
+        <Tab listing={listing} />
+        {listing.webUrl && tab !== 'share' && (
+          <OnlineButton
+            label="Report this listing"
+            icon="flag-outline"
+            look="quiet"
+            onPress={report}
+          />
+        )}
+      </PageBody>
+    </>
   );
 }

@@ -1,0 +1,1 @@
+export { AboutLorgScreen as default } from '@/features/more';

@@ -1,0 +1,3 @@
+export { AboutLorgScreen } from './AboutLorgScreen';
+export { FeedbackScreen } from './FeedbackScreen';
+export { MoreScreen } from './MoreScreen';
