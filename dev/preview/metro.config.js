@@ -6,6 +6,5 @@ config.resolver.assetExts.push('geojson');
 
 module.exports = withNativeWind(config, {
   input: require.resolve('../../src/theme/global.css'),
-  configPath: require.resolve('./tailwind.config.ts'),
   disableTypeScriptGeneration: true,
 });

@@ -1,5 +1,7 @@
-:root {
+html:root {
   color-scheme: light dark;
+  /* In its default mode, NativeWind's browser runtime throws at start-up. No class uses this one. */
+  --css-interop-darkMode: class dark;
 }
 
 #phone-frame {
