@@ -39,7 +39,9 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: { '@typescript-eslint/no-explicit-any': 'error',
+ // Neither of these has types to import.
+ '@typescript-eslint/no-require-imports': ['error', { allow: ['nativewind/preset', '\\.geojson$'] }] },
   },
   {
     files: ['**/*.config.js'],
