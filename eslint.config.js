@@ -30,6 +30,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       // TypeScript checks these, and far faster.
       'import/namespace': 'off',
@@ -39,9 +40,14 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error',
- // Neither of these has types to import.
- '@typescript-eslint/no-require-imports': ['error', { allow: ['nativewind/preset', '\\.geojson$'] }] },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // Neither of these has types to import.
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['nativewind/preset', '\\.geojson$'] },
+      ],
+    },
   },
   {
     files: ['**/*.config.js'],

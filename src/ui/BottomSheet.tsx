@@ -42,6 +42,7 @@ function Panel({ title, onClose, children }: Props): ReactNode {
     >
       <Animated.View style={[styles.shrinks, followsFinger]}>
         <View
+          testID="sheet"
           className="shrink rounded-t-sheet border-t border-line bg-page"
           style={{ paddingBottom: insets.bottom }}
         >

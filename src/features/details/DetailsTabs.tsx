@@ -30,7 +30,9 @@ export function DetailsTabs({ listing, isOutOfReach, onRetry }: Props): ReactNod
         <Segments role="tab" label="Details" options={OPTIONS} value={tab} onChange={setTab} />
       </View>
       <PageBody key={tab}>
-        {isOutOfReach && <OfflineNote onRetry={onRetry} />}
+        {isOutOfReach && (
+          <OfflineNote failedText="Could not load the rest of this listing" onRetry={onRetry} />
+        )}
         <Tab listing={listing} />
         {listing.webUrl && tab !== 'share' && (
           <OnlineButton

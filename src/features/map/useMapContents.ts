@@ -13,6 +13,7 @@ import {
 } from '@/api';
 import type { CountCell, ListingPage, ListingSummary } from '@lorg/contract';
 import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 interface MapReply extends ListingPage {
@@ -73,7 +74,12 @@ function cellsFor(
 export function useMapContents(request: MapRequest): MapContents {
   const api = useApi();
   const seen = useSeen();
-  const { data: page, isError, refetch } = useQuery(mapQuery(api, request));
+  const isShowing = useIsFocused();
+  const {
+    data: page,
+    isError,
+    refetch,
+  } = useQuery({ ...mapQuery(api, request), enabled: isShowing });
   const isOffline = !useIsOnline() || isError;
 
   const [lastAnswered, setLastAnswered] = useState<MapRequest | null>(null);

@@ -15,7 +15,7 @@ export function CountyField({ onEdit }: { onEdit: () => void }): ReactNode {
     rules: { onChange: onEdit },
   });
   const [isOpen, setIsOpen] = useState(false);
-  const shown = field.value ?? 'Choose a county';
+  const shown = field.value || 'Choose a county';
 
   return (
     <FieldFrame label="County" error={fieldState.error?.message}>

@@ -36,8 +36,14 @@ export function usePlace({ control, getValues, setValue, clearErrors }: EditorFo
     }
   }, [edited, place, setValue]);
 
+  /** Blank until the lookup answers, so that a quick Save cannot keep the old place's names. */
+  function forgetPlace(): void {
+    edited.clear();
+    for (const field of PLACE_FIELDS) setValue(field, '');
+  }
+
   function setPin(moved: Point): void {
-    if (pin && distanceKm(pin, moved) > NEW_PLACE_KM) edited.clear();
+    if (pin && distanceKm(pin, moved) > NEW_PLACE_KM) forgetPlace();
     setValue('lat', moved.lat);
     setValue('lng', moved.lng);
     clearErrors(['lat', 'lng']);

@@ -49,12 +49,14 @@ export function useSaveListing(form: EditorForm, { id, isNew, isAbroad }: Target
     leave();
   }
 
-  const save = useSubmit(form, async ({ newPhoto, ...fields }) => {
-    if (isAbroad) return showToast(OUTSIDE_IRELAND_MESSAGE);
+  const submit = useSubmit(form, async ({ newPhoto, ...fields }) => {
     if (!newPhoto) return send(fields);
     const photoKey = await keyFor(newPhoto);
     if (photoKey) await send({ ...fields, photoKey });
   });
+
+  const refuse = () => showToast(OUTSIDE_IRELAND_MESSAGE);
+  const save = isAbroad ? { ...submit, onPress: refuse } : submit;
 
   function saveWithoutPhoto(): void {
     upload.reset();

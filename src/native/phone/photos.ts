@@ -9,15 +9,23 @@ function toOutcome({ assets }: ImagePicker.ImagePickerResult): PickOutcome {
   return assets?.[0] ? { uri: assets[0].uri } : 'cancelled';
 }
 
-export const photos: PhotoTools = {
-  async pick(origin) {
-    // The system's picker hands over the one chosen photo, so the library needs no permission.
-    if (origin === 'library')
-      return toOutcome(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS));
+async function launch(origin: PhotoOrigin): Promise<PickOutcome> {
+  // The system's picker hands over the one chosen photo, so the library needs no permission.
+  if (origin === 'library') {
+    return toOutcome(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS));
+  }
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  return granted ? toOutcome(await ImagePicker.launchCameraAsync(PICKER_OPTIONS)) : 'denied';
+}
 
-    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    return granted ? toOutcome(await ImagePicker.launchCameraAsync(PICKER_OPTIONS)) : 'denied';
-  },
+/** Before Android 10, the camera also asks for storage, and throws when that is refused. */
+function deniedOrThrow(error: { code?: string }): 'denied' {
+  if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+  throw error;
+}
+
+export const photos: PhotoTools = {
+  pick: (origin) => launch(origin).catch(deniedOrThrow),
 
   async recoverPick() {
     const result = await ImagePicker.getPendingResultAsync();
