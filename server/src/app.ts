@@ -50,6 +50,10 @@ export function buildApp(services: Services, logger: LoggerOptions = true): Fast
   app.setNotFoundHandler(() => {
     throw notFound('There is nothing at this address');
   });
+  app.addHook('preClose', async () => {
+    // Closing ends only idle connections. This ends each busy one too, once it has its reply.
+    app.server.keepAliveTimeout = 1;
+  });
   app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   for (const routes of SUBJECTS) app.register(routes, services);
   return app;

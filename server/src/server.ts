@@ -4,7 +4,7 @@ import { buildApp, type LoggerOptions } from './app.ts';
 import type { Config } from './config.ts';
 import { openDatabase } from './db/connection.ts';
 import { migrateDatabase } from './db/migrate.ts';
-import { startWorker } from './jobs/worker.ts';
+import { runJobs } from './jobs/worker.ts';
 import { createMailer } from './mail/mailer.ts';
 import { loadGeocoder } from './places/geocoder.ts';
 
@@ -19,9 +19,11 @@ export async function createServer(
   const db = openDatabase(config.DATABASE_URL);
   const services = { db, mailer: createMailer(config), geocoder: loadGeocoder(), config };
   const app = buildApp(services, logger);
-  const worker = await startWorker(services, app.log);
+  const closing = new AbortController();
+  const jobsEnded = runJobs(services, app.log, closing.signal);
   app.addHook('onClose', async () => {
-    await worker.stop();
+    closing.abort();
+    await jobsEnded;
     await db.$client.end();
   });
   return app;

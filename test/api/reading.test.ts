@@ -170,7 +170,8 @@ describe.each(BOTH_APIS)('reading from %s', (_, start) => {
 
   test.each([
     ['/listings', 'bounds is required'],
-    ['/listings?bounds=1,2,3', 'bounds must be west,south,east,north'],
+    ['/listings?bounds=1,2,3', 'bounds: north is required'],
+    ['/listings?bounds=1,2,3,4,5', 'bounds must be west,south,east,north'],
     ['/listings?bounds=,51,-5,56', 'bounds: west must be a number from -180 to 180'],
     ['/listings?bounds=-11,56,-5,51', 'bounds: south must not exceed north'],
     ['/listings?bounds=-11,51,-5,56&limit=201', 'limit must be a number from 1 to 200'],

@@ -1,5 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type Job, type Runner, type Task } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { z } from 'zod';
 import { relayMessage } from '../contact/relay.ts';
 import { mailFeedback } from '../feedback/mail.ts';
@@ -10,6 +12,7 @@ import type { DeliveryTask } from './enqueue.ts';
 
 const CLEAN_UP_HOURLY = '17 * * * * clean_up ?max=1';
 const JOBS_AT_ONCE = 3;
+const RESTART_DELAY_MS = 2000;
 
 const deliverySchema = z.object({ id: z.string() });
 
@@ -31,7 +34,7 @@ function problemsOnly(log: FastifyBaseLogger): Logger {
   });
 }
 
-export function startWorker(services: Services, log: FastifyBaseLogger): Promise<Runner> {
+function startRunner(services: Services, log: FastifyBaseLogger): Promise<Runner> {
   const taskList: Record<DeliveryTask | 'clean_up', Task> = {
     relay_message: discreet((job) => relayMessage(services, rowIdOf(job), job)),
     mail_feedback: discreet((job) => mailFeedback(services, rowIdOf(job), job)),
@@ -46,4 +49,23 @@ export function startWorker(services: Services, log: FastifyBaseLogger): Promise
     logger: problemsOnly(log),
     noHandleSignals: true,
   });
+}
+
+/** Runs jobs until the signal aborts. A runner can stop itself in an outage, so another follows it. */
+export async function runJobs(
+  services: Services,
+  log: FastifyBaseLogger,
+  signal: AbortSignal,
+): Promise<void> {
+  const aborted = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await startRunner(services, log);
+      await Promise.race([runner.promise, aborted]);
+      if (signal.aborted) await runner.stop();
+    } catch (error) {
+      log.error({ failure: describeFailure(error) }, 'the job runner failed');
+    }
+    await Promise.race([setTimeout(RESTART_DELAY_MS), aborted]);
+  }
 }
