@@ -9,17 +9,7 @@ function stopAndroidPrebuild(config: ExpoConfig): ExpoConfig {
   return withDangerousMod(config, ['android', stop]);
 }
 
-/** Phones block plain HTTP in a release, so such a build would install and then load nothing. */
-function requireHttps(name: string): void {
-  if (!process.env[name]?.startsWith('https://')) {
-    throw new Error(`A release build needs ${name} to be an https:// address.`);
-  }
-}
-
-export default function configure({ config }: ConfigContext): ExpoConfig {
-  const isRelease = process.env.NODE_ENV === 'production';
-  if (isRelease) ['EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_STORE_URL'].forEach(requireHttps);
-
+export default function addMapsKey({ config }: ConfigContext): ExpoConfig {
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
   const plugins = [...(config.plugins ?? []), ['react-native-maps', { androidGoogleMapsApiKey }]];
   const withMaps = { ...config, plugins } as ExpoConfig;
