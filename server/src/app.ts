@@ -17,6 +17,8 @@ import { searchRoutes } from './search/routes.ts';
 import type { Services } from './services.ts';
 
 const JSON_BODY_MAX_BYTES = 64 * 1024;
+/** Up to this size, compressing in one call takes less time and memory than a stream. */
+const FULL_MAP_BYTES = 96 * 1024;
 /** A little longer than the app allows for an upload. */
 const REQUEST_TIMEOUT_MS = 130_000;
 
@@ -54,7 +56,11 @@ export function buildApp(services: Services, logger: LoggerOptions = true): Fast
     // Closing ends only idle connections. This ends each busy one too, once it has its reply.
     app.server.keepAliveTimeout = 1;
   });
-  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  app.register(compress, {
+    encodings: ['gzip'],
+    syncThreshold: FULL_MAP_BYTES,
+    globalDecompression: false,
+  });
   for (const routes of SUBJECTS) app.register(routes, services);
   return app;
 }

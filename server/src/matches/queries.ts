@@ -1,4 +1,5 @@
 import { addDays, type Match } from '@lorg/contract';
+import { inArray } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { listings, type ListingRow } from '../db/tables/listings.ts';
 import { summaryJson } from '../listings/summary.ts';
@@ -10,7 +11,7 @@ const RADIUS_KM = 30;
 /** A pet is sometimes found before its owner knows that it is missing. */
 const FOUND_DAYS_BEFORE = 3;
 const FOUND_DAYS_AFTER = 180;
-const NEAREST_RANKED = 500;
+const NEAREST_RANKED = 300;
 const MOST_MATCHES = 10;
 
 function oppositeOf({ type, eventDate }: ListingRow): Filters {
@@ -29,12 +30,16 @@ export async function findMatches(
   publicUrl: string,
 ): Promise<Match[]> {
   const filters = { petType: ours.petType, ...oppositeOf(ours), ...withinRadius(ours, RADIUS_KM) };
-  const candidates = await db
-    .select({ listing: summaryJson(publicUrl), sex: listings.sex })
+  const nearest = db
+    .select({ id: listings.id })
     .from(listings)
     .where(activeAndMatching(filters))
     .orderBy(kmFromNear, listings.id)
-    .limit(NEAREST_RANKED)
+    .limit(NEAREST_RANKED);
+  const candidates = await db
+    .select({ listing: summaryJson(publicUrl), sex: listings.sex })
+    .from(listings)
+    .where(inArray(listings.id, nearest))
     .execute(filters);
 
   return candidates

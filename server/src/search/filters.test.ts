@@ -47,3 +47,21 @@ test('the past week includes the seventh day back', async () => {
 
   expect(await searchIds({ withinDays: 7 })).toEqual([seventh.id]);
 });
+
+test.each([{ q: 'maigheo' }, { near: `${CASTLEBAR.lat},${CASTLEBAR.lng}`, radiusKm: 2 }])(
+  '%j finds an old listing behind 21,000 newer ones',
+  async (query) => {
+    const old = await server.insertListing({
+      ...CASTLEBAR,
+      petName: 'Maigheo',
+      createdAt: daysAgo(9),
+    });
+    const copied =
+      'type, pet_type, colour, description, event_date, town, county, contact_name, owner_id';
+    await server.sql(`
+      insert into listings (lat, lng, ${copied})
+      select 52, -8, ${copied} from listings, generate_series(1, 21000)`);
+
+    expect(await searchIds(query)).toEqual([old.id]);
+  },
+);

@@ -45,7 +45,7 @@ function afterCursor(cursor: Cursor | undefined): Filters {
 }
 
 /** The box around the circle is cheap to test, and spares most rows the trigonometry. */
-export function withinRadius({ lat, lng }: Point, radiusKm: number): Filters {
+export function withinRadius({ lat, lng }: Point, radiusKm: number): Filters & Bounds {
   const latReach = radiusKm / KM_PER_DEGREE;
   const latNearestPole = Math.min(Math.abs(lat) + latReach, 90);
   const lngReach = latReach / Math.cos(toRadians(latNearestPole));

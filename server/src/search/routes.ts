@@ -9,29 +9,32 @@ import type { FastifyInstance } from 'fastify';
 import type { Services } from '../services.ts';
 import { countListings } from './counts.ts';
 import { mapFilters, searchFilters } from './filters.ts';
+import { readNarrowSearch } from './narrowSearch.ts';
 import { createPageReader } from './pages.ts';
-import { hasEveryWord } from './words.ts';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
-export async function searchRoutes(app: FastifyInstance, { db, config }: Services): Promise<void> {
-  const readPage = createPageReader(db, config.PUBLIC_URL);
+export async function searchRoutes(app: FastifyInstance, services: Services): Promise<void> {
+  const readMapPage = createPageReader(services, MAP_PAGE_SIZE);
+  const readSearchPage = createPageReader(services, SEARCH_PAGE_SIZE);
 
   app.get('/listings', async (request, reply) => {
     const query = mapQuerySchema.parse(request.query);
-    const page = await readPage(mapFilters(query), query.limit ?? MAP_PAGE_SIZE);
-    return reply.type(JSON_TYPE).send(page);
+    const page = await readMapPage(mapFilters(query), query.limit);
+    return reply.type(JSON_TYPE).send(page.json);
   });
 
   app.get('/listings/counts', async (request) => {
     const query = countsQuerySchema.parse(request.query);
-    return { cells: await countListings(db, query) };
+    return { cells: await countListings(services.db, query) };
   });
 
   app.get('/listings/search', async (request, reply) => {
     const query = searchQuerySchema.parse(request.query);
-    const words = hasEveryWord(query.q ?? '');
-    const page = await readPage(searchFilters(query), SEARCH_PAGE_SIZE, words);
-    return reply.type(JSON_TYPE).send(page);
+    const isNarrow = query.q || query.near;
+    const page = isNarrow
+      ? await readNarrowSearch(services, query)
+      : await readSearchPage(searchFilters(query));
+    return reply.type(JSON_TYPE).send(page.json);
   });
 }

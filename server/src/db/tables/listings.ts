@@ -9,7 +9,7 @@ import {
   PET_TYPES,
   SEXES,
 } from '@lorg/contract';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   check,
   customType,
@@ -23,6 +23,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { hasLength, inRange, instant } from './columns.ts';
+import { gridSquare } from './gridSquare.ts';
 import { posters } from './posters.ts';
 
 export const listingType = pgEnum('listing_type', LISTING_TYPES);
@@ -37,6 +38,11 @@ const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 /** A literal: with a parameter, a prepared statement could not use the partial indexes. */
 export const isActive = sql`status = 'active'`;
+
+/** True of every active row, but it keeps the map from choosing an index that must then be sorted. */
+function onlyForQueriesOn(value: SQLWrapper): SQL {
+  return sql`${isActive} and ${value} is not null`;
+}
 
 export const listings = pgTable(
   'listings',
@@ -76,11 +82,14 @@ export const listings = pgTable(
       .on(table.createdAt, table.id, table.lat, table.lng, table.type, table.petType, table.county)
       .where(isActive),
     index('listings_newest_in_county')
-      .on(table.county, table.createdAt, table.id, table.petType, table.type)
+      .on(table.county, table.createdAt, table.id, table.petType, table.type, table.lat, table.lng)
       .where(isActive),
+    index('listings_near')
+      .on(gridSquare, table.lat, table.lng, table.type, table.petType, table.county)
+      .where(onlyForQueriesOn(gridSquare)),
     index('listings_matches')
-      .on(table.petType, table.type, table.eventDate, table.lat, table.lng)
-      .where(isActive),
+      .on(table.petType, table.type, table.eventDate, table.lat, table.lng, table.id)
+      .where(onlyForQueriesOn(table.eventDate)),
     index('listings_words').using('gin', table.searchWords).where(isActive),
     index('listings_owner').on(table.ownerId),
     uniqueIndex('listings_photo').on(table.photoKey),

@@ -5,6 +5,7 @@ CREATE TYPE "public"."listing_type" AS ENUM('lost', 'found');--> statement-break
 CREATE TYPE "public"."microchip_state" AS ENUM('yes', 'no', 'unknown');--> statement-breakpoint
 CREATE TYPE "public"."pet_type" AS ENUM('dog', 'cat', 'bird', 'rabbit', 'horse', 'other');--> statement-breakpoint
 CREATE TYPE "public"."sex" AS ENUM('male', 'female', 'unknown');--> statement-breakpoint
+CREATE TYPE "public"."delivery_state" AS ENUM('queued', 'sent', 'failed');--> statement-breakpoint
 CREATE EXTENSION IF NOT EXISTS unaccent;--> statement-breakpoint
 -- English stems without the stop words, which would drop a dog named Will or County Down.
 CREATE TEXT SEARCH DICTIONARY english_stems (TEMPLATE = snowball, LANGUAGE = english);--> statement-breakpoint
@@ -58,6 +59,37 @@ CREATE TABLE "listings" (
 	CONSTRAINT "listings_phone_e164" CHECK ("listings"."contact_phone" ~ '^[+][1-9][0-9]{5,14}$')
 );
 --> statement-breakpoint
+CREATE TABLE "used_listing_ids" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "contact_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"sender_name" text NOT NULL,
+	"sender_email" text NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"delivery_state" "delivery_state" DEFAULT 'queued' NOT NULL,
+	CONSTRAINT "contact_messages_body_length" CHECK (char_length("contact_messages"."body") between 10 and 2000)
+);
+--> statement-breakpoint
+CREATE TABLE "feedback" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"body" text NOT NULL,
+	"app_version" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"delivery_state" "delivery_state" DEFAULT 'queued' NOT NULL,
+	CONSTRAINT "feedback_body_length" CHECK (char_length("feedback"."body") between 10 and 2000)
+);
+--> statement-breakpoint
+CREATE TABLE "loose_photos" (
+	"key" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "posters" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -66,10 +98,35 @@ CREATE TABLE "posters" (
 	CONSTRAINT "posters_email_lower_case" CHECK ("posters"."email" = lower("posters"."email"))
 );
 --> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "login_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"poster_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_posters_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."posters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_messages" ADD CONSTRAINT "contact_messages_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loose_photos" ADD CONSTRAINT "loose_photos_owner_id_posters_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."posters"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_poster_id_posters_id_fk" FOREIGN KEY ("poster_id") REFERENCES "public"."posters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("created_at","id","lat","lng","type","pet_type","county") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "listings_newest_in_county" ON "listings" USING btree ("county","created_at","id","pet_type","type") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "listings_matches" ON "listings" USING btree ("pet_type","type","event_date","lat","lng") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_newest_in_county" ON "listings" USING btree ("county","created_at","id","pet_type","type","lat","lng") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_near" ON "listings" USING btree ((floor(lat * 10) * 1000 + floor(lng * 10)),"lat","lng","type","pet_type","county") WHERE status = 'active' and (floor(lat * 10) * 1000 + floor(lng * 10)) is not null;--> statement-breakpoint
+CREATE INDEX "listings_matches" ON "listings" USING btree ("pet_type","type","event_date","lat","lng","id") WHERE status = 'active' and "listings"."event_date" is not null;--> statement-breakpoint
 CREATE INDEX "listings_words" ON "listings" USING gin ("search_words") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_owner" ON "listings" USING btree ("owner_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "listings_photo" ON "listings" USING btree ("photo_key");
+CREATE UNIQUE INDEX "listings_photo" ON "listings" USING btree ("photo_key");--> statement-breakpoint
+CREATE INDEX "contact_messages_listing" ON "contact_messages" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "sessions_poster" ON "sessions" USING btree ("poster_id");

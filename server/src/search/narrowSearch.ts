@@ -1,0 +1,48 @@
+import { SEARCH_PAGE_SIZE, type SearchQuery } from '@lorg/contract';
+import { and, desc, gte, inArray, min, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../db/connection.ts';
+import { gridSquare, gridSquaresOver } from '../db/tables/gridSquare.ts';
+import { listings } from '../db/tables/listings.ts';
+import type { Services } from '../services.ts';
+import { activeAndMatching } from './conditions.ts';
+import { searchFilters, withinRadius, type Filters } from './filters.ts';
+import { pageQuery, runPageQuery, type Page } from './pageQuery.ts';
+import { hasEveryWord } from './words.ts';
+
+const NEWEST_TRIED_FIRST = 20_000;
+
+/** The same order as ever, spelt so that no index has it. PostgreSQL then finds first and sorts after. */
+const SORTED_AFTER = sql`created_at desc nulls last, id desc`;
+
+function isAmongNewest(db: Database, { cursorCreatedAt, cursorId }: Filters): SQL {
+  const newest = db
+    .select({ createdAt: listings.createdAt })
+    .from(listings)
+    .where(activeAndMatching({ cursorCreatedAt, cursorId }))
+    .orderBy(desc(listings.createdAt))
+    .limit(NEWEST_TRIED_FIRST)
+    .as('newest');
+  return gte(listings.createdAt, db.select({ oldest: min(newest.createdAt) }).from(newest));
+}
+
+function isInNearbySquare({ near, radiusKm }: SearchQuery): SQL | undefined {
+  if (!near || !radiusKm) return undefined;
+  return inArray(gridSquare, gridSquaresOver(withinRadius(near, radiusKm)));
+}
+
+/**
+ * A search by words or distance. A common answer fills its page from the newest listings. A rare
+ * one would mean reading the whole table that way, so it comes from the word and grid indexes.
+ */
+export async function readNarrowSearch(services: Services, query: SearchQuery): Promise<Page> {
+  const filters = searchFilters(query);
+  const isWanted = and(activeAndMatching(filters), hasEveryWord(query.q ?? ''));
+
+  function read(narrowing: SQL | undefined, order?: SQL): Promise<Page> {
+    const shape = { condition: and(isWanted, narrowing), size: SEARCH_PAGE_SIZE, order };
+    return runPageQuery(pageQuery(services, shape), filters);
+  }
+
+  const fromNewest = await read(isAmongNewest(services.db, filters));
+  return fromNewest.hasMore ? fromNewest : read(isInNearbySquare(query), SORTED_AFTER);
+}

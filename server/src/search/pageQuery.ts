@@ -1,0 +1,51 @@
+import { encodeCursor } from '@lorg/contract';
+import { sql, type SQL } from 'drizzle-orm';
+import { onlyRow } from '../db/onlyRow.ts';
+import { listings } from '../db/tables/listings.ts';
+import { summaryJson } from '../listings/summary.ts';
+import type { Services } from '../services.ts';
+import type { Filters } from './filters.ts';
+
+interface PageShape {
+  condition: SQL | undefined;
+  size: number;
+  order?: SQL;
+}
+
+export interface Page {
+  /** The contract's `ListingPage`, as the text that PostgreSQL wrote. */
+  json: string;
+  hasMore: boolean;
+}
+
+const NEWEST_FIRST = sql`created_at desc, id desc`;
+
+/** One row that holds a page. It reads one listing more, which tells whether another page follows. */
+export function pageQuery(
+  { db, config }: Services,
+  { condition, size, order = NEWEST_FIRST }: PageShape,
+) {
+  // Written in, because PostgreSQL plans a statement again each time when its limit is a parameter.
+  const last = sql`${size}`.inlineParams();
+
+  return db.select({
+    summaries: sql<string>`coalesce(array_to_string((array_agg(summary))[1:${last}], ','), '')`,
+    hasMore: sql<boolean>`count(*) > ${last}`,
+    lastId: sql<string>`(array_agg(id))[${last}]`,
+    lastCreatedAt: sql`(array_agg(created_at))[${last}]`.mapWith(listings.createdAt),
+  }).from(sql`(
+      select id, created_at, ${summaryJson(config.PUBLIC_URL)} as summary
+      from ${listings} where ${condition} order by ${order} limit ${last} + 1
+    ) as found`);
+}
+
+export async function runPageQuery(
+  query: Pick<ReturnType<typeof pageQuery>, 'execute'>,
+  filters: Filters,
+): Promise<Page> {
+  const { summaries, hasMore, lastId, lastCreatedAt } = onlyRow(
+    await query.execute({ ...filters }),
+  );
+  const cursor = hasMore ? encodeCursor({ createdAt: lastCreatedAt, id: lastId }) : null;
+  return { json: `{"listings":[${summaries}],"nextCursor":${JSON.stringify(cursor)}}`, hasMore };
+}
