@@ -50,6 +50,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // The peer's packages are installed only when the benchmark runs.
+    files: ['bench/peer/*.js'],
+    rules: { 'import/no-unresolved': 'off' },
+  },
+  {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
