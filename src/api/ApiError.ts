@@ -43,8 +43,9 @@ export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (!isAxiosError(error)) return new ApiError('server', UNEXPLAINED);
   if (error.response?.status) return fromReply(error.response);
-  if (TIMEOUT_CODES.includes(error.code ?? ''))
+  if (TIMEOUT_CODES.includes(error.code ?? '')) {
     return new ApiError('timeout', 'That took too long');
+  }
   return new ApiError('unreachable', 'Could not reach Lorg');
 }
 

@@ -50,8 +50,9 @@ test('5. Paging', async ({ page, server, user }) => {
   );
   const pageSizes = [];
   page.on('response', async (response) => {
-    if (response.url().includes('/listings/search'))
+    if (response.url().includes('/listings/search')) {
       pageSizes.push((await response.json()).listings.length);
+    }
   });
   await page.goto('/search');
   await user.rows.first().hover();

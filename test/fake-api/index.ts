@@ -11,8 +11,9 @@ import { addSignInRoutes, startSession } from './signIn.ts';
 import { addListing, emptyStore } from './store.ts';
 
 function replyWithError(error, _request, response, _next) {
-  if (error instanceof ZodError)
+  if (error instanceof ZodError) {
     return response.status(400).json({ error: describeBadInput(error) });
+  }
   const { status = 500, headers = {}, code, message, fields } = error;
   response.status(status).set(headers).json({ error: { code, message, fields } });
 }

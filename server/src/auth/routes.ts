@@ -26,8 +26,9 @@ export async function authRoutes(app: FastifyInstance, services: Services): Prom
       return verdict === 'right' ? startSession(transaction, answer.email) : verdict;
     });
     if (outcome === 'wrong') throw badField('code', 'That code is not right');
-    if (outcome === 'expired')
+    if (outcome === 'expired') {
       throw badField('code', 'That code no longer works. Ask for a new one.');
+    }
     return outcome;
   });
 

@@ -26,8 +26,9 @@ export async function acceptMessage(
   const isRepeat = rowCount === 0;
   if (isRepeat) return;
 
-  if (listing.status === 'reunited')
+  if (listing.status === 'reunited') {
     throw conflict('This pet is home, so its listing takes no more messages');
+  }
   await charge(transaction, [
     ['messagesPerSender', message.senderEmail],
     ['messagesPerListing', listingId],

@@ -50,8 +50,9 @@ export async function editListing(
   { id, posterId, body }: Submission,
 ): Promise<ListingRow> {
   const saved = await lockOwnListing(transaction, id, posterId);
-  if (saved.status === 'removed')
+  if (saved.status === 'removed') {
     throw conflict('This listing was removed, so it cannot be changed');
+  }
 
   const changes = listingChangesSchema(saved.eventDate).parse(body);
   const { lat = saved.lat, lng = saved.lng, photoKey = saved.photoKey } = changes;

@@ -1,4 +1,4 @@
-import { CORK_CITY, dayOf, daysAgo, idsOf, kmNorthOf } from '@test/support/samples.ts';
+import { CASTLEBAR, CORK_CITY, dayOf, daysAgo, idsOf, kmNorthOf } from '@test/support/samples.ts';
 import { setUpServer } from '@test/support/setUpServer.ts';
 import { expect, test } from 'vitest';
 

@@ -27,8 +27,9 @@ export function PhoneButtons({
 
   async function text(): Promise<void> {
     const opening = `Hi, about your ${listing.type} ${petNoun(listing.petType)} listing on the app: `;
-    if ((await dialler.text(number, opening)) === 'failed')
+    if ((await dialler.text(number, opening)) === 'failed') {
       showToast('Could not open your messages');
+    }
   }
 
   return (

@@ -41,8 +41,9 @@ export function DetailsScreen(): ReactNode {
   const isOutOfReach = !data && (error !== null || isPaused);
 
   function content(): ReactNode {
-    if (listing)
+    if (listing) {
       return <DetailsTabs listing={listing} isOutOfReach={isOutOfReach} onRetry={refetch} />;
+    }
     if (isGone(error)) return <Gone />;
     return isOutOfReach ? <LoadFailure subject="this listing" onRetry={refetch} /> : <Loading />;
   }

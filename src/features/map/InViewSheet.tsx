@@ -15,8 +15,9 @@ interface Props {
 }
 
 function NothingInView({ contents }: Pick<Props, 'contents'>): ReactNode {
-  if (contents.isOffline)
+  if (contents.isOffline) {
     return <LoadFailure subject="the listings here" onRetry={contents.reload} />;
+  }
   if (!contents.page) return <SkeletonRows count={3} />;
   return (
     <Notice

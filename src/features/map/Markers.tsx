@@ -19,8 +19,9 @@ export const Markers = memo(function Markers({
 
   return groups.map((group) => {
     const listing = soleListingOf(group);
-    if (!listing)
+    if (!listing) {
       return <CountBubble key={keyOf(group)} group={group} onPress={() => onBubblePress(group)} />;
+    }
 
     const { lat, lng, type } = listing;
     return (

@@ -12,7 +12,8 @@ export function OnceLoaded({
   children: ReactNode;
 }): ReactNode {
   if (query.data) return children;
-  if (query.isError || query.isPaused)
+  if (query.isError || query.isPaused) {
     return <LoadFailure subject="your listings" onRetry={query.refetch} />;
+  }
   return <SkeletonRows count={2} />;
 }

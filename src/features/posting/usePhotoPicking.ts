@@ -19,8 +19,9 @@ export function usePhotoPicking({ form, restored, saveDraft }: DraftedForm): Pho
   async function takePhotoFrom(origin: PhotoOrigin | 'interrupted'): Promise<void> {
     const outcome = await (origin === 'interrupted' ? photos.recoverPick() : photos.pick(origin));
     if (outcome === 'denied' && origin !== 'interrupted') setDenied([...denied, origin]);
-    if (typeof outcome === 'object')
+    if (typeof outcome === 'object') {
       form.setValue('newPhoto', await preparePhoto(photos, outcome.uri));
+    }
   }
 
   const {
