@@ -28,6 +28,7 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts']),
   expo,
   {
+    languageOptions: { ecmaVersion: 'latest' },
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       curly: ['error', 'multi-line'],

@@ -27,7 +27,7 @@ export function FieldFrame({ label, error, aside, children }: Props): ReactNode 
       </View>
       {children}
       {error && (
-        <Text aria-live="polite" variant="small" tone="lost">
+        <Text variant="small" tone="lost">
           {error}
         </Text>
       )}

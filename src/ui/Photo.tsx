@@ -6,20 +6,22 @@ import { Icon } from './Icon';
 
 interface Props {
   url: string | null;
-  label: string;
+  /** Left out where the surroundings already have a label, as in a row. */
+  label?: string;
   className: string;
   /** A smaller copy, likely cached already, to show while `url` loads. */
   previewUrl?: string | null;
 }
 
 /** The paw lies underneath, so it shows when the photo is missing, loading or broken. */
-export function Photo({ url, label, className, previewUrl }: Props): ReactNode {
+export function Photo({ url, label = '', className, previewUrl }: Props): ReactNode {
   return (
     <View className={`items-center justify-center overflow-hidden bg-recessed ${className}`}>
       <Icon name="paw" size={32} tone="line-strong" />
       {url !== null && (
         <Image
-          accessible
+          testID="photo"
+          accessible={label !== ''}
           accessibilityLabel={label}
           source={url}
           recyclingKey={url}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ChoiceProps } from './options';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TAB_ROLE, Touchable } from './Touchable';
 
 interface Props<Value> extends ChoiceProps<Value> {
   role?: 'radio' | 'tab';
@@ -29,7 +29,7 @@ export function Segments<Value>({
         return (
           <Touchable
             key={option.label}
-            role={role}
+            role={isTabs ? TAB_ROLE : 'radio'}
             aria-selected={isTabs ? isChosen : undefined}
             aria-checked={isTabs ? undefined : isChosen}
             onPress={() => onChange(option.value)}

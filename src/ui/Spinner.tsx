@@ -9,5 +9,11 @@ interface Props {
 
 export function Spinner({ label, tone = 'accent' }: Props): ReactNode {
   const colours = useColours();
-  return <ActivityIndicator aria-label={label} color={colours[tone]} />;
+  return (
+    <ActivityIndicator
+      accessible={label !== undefined}
+      accessibilityLabel={label}
+      color={colours[tone]}
+    />
+  );
 }

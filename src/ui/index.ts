@@ -23,5 +23,5 @@ export { Text } from './Text';
 export { EMAIL_INPUT, TextField } from './TextField';
 export { showToast } from './toast';
 export { ToastHost } from './ToastHost';
-export { Touchable } from './Touchable';
+export { TAB_ROLE, Touchable } from './Touchable';
 export { useBottomClearance } from './useBottomClearance';

@@ -34,10 +34,7 @@ test('4. Marker summary', async ({ page, server, user }) => {
   await page.locator('.user-dot').waitFor();
 
   await user.pins('Red').click();
-  await expect(page.getByTestId('card').getByAltText('Photo of Bran')).toHaveJSProperty(
-    'naturalWidth',
-    320,
-  );
+  await expect(page.getByTestId('card').locator('img')).toHaveJSProperty('naturalWidth', 320);
 
   await page.getByTestId('card').click();
   await expect(page.getByRole('tab', { name: 'Pet', selected: true })).toBeVisible();

@@ -33,7 +33,7 @@ test('2. Posting a listing', async ({ page, server, user }) => {
   await user.press('Save');
 
   await expect(user.rows).toHaveAccessibleName(/^Lost, Sceolán, active/);
-  await expect(user.rows.getByAltText('Photo of Sceolán')).toHaveJSProperty('naturalWidth', 320);
+  await expect(user.rows.locator('img')).toHaveJSProperty('naturalWidth', 320);
 
   await user.openTab('Map');
   await user.pins('Red').click();

@@ -31,6 +31,12 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(size).toBeLessThan(5_000_000);
   });
 
+  test("holds the theme's compiled styles", async () => {
+    const bytecode = await readFile(await fileEndingIn('.hbc'));
+
+    expect(bytecode.includes('--accent-tint')).toBe(true);
+  });
+
   test('comes only from the shipped folders', async () => {
     const { sources } = JSON.parse(await readFile(await fileEndingIn('.map'), 'utf8'));
 

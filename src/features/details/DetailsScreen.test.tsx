@@ -1,4 +1,4 @@
-import { failWith, press, replyWith, setUpApp } from '@test/support/phone';
+import { failWith, findTab, press, replyWith, setUpApp } from '@test/support/phone';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
@@ -92,7 +92,7 @@ test('Back from a shared link leads to the map', async () => {
 
   await press('Back');
 
-  expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+  expect(await findTab('Map')).toBeSelected();
 });
 
 describe('a possible match', () => {

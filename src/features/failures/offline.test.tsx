@@ -6,8 +6,12 @@ import {
   expectPins,
   expectRows,
   failWith,
+  holdReplies,
   makeMapReady,
+  panTo,
+  pinColours,
   press,
+  pressRetryIn,
   rowTitles,
   setFilter,
   setUpApp,
@@ -61,6 +65,31 @@ test('they show when the phone claims a connection but requests fail', async () 
 
   await screen.findByText(BANNER);
   await expectRows(['Bran', 'Pangur']);
+});
+
+test('cached rows stay while a failed search is tried again', async () => {
+  app.api.answer('GET /listings/search', failWith(500));
+  await app.restart('/search');
+  await screen.findByText(BANNER);
+  holdReplies(app.api, 'GET /listings/search');
+
+  await pressRetryIn('toast');
+  await waitFor(() => expect(app.api.requestsTo('GET /listings/search')).toHaveLength(3));
+
+  expect(rowTitles()).toHaveLength(2);
+});
+
+test('cached pins stay while the map tries its next view', async () => {
+  app.api.answer('GET /listings', failWith(500));
+  await app.restart('/');
+  await makeMapReady();
+  await screen.findByText(BANNER);
+  holdReplies(app.api, 'GET /listings');
+
+  await panTo(DUBLIN_CITY);
+  await waitFor(() => expect(app.api.requestsTo('GET /listings')).toHaveLength(2));
+
+  expect(pinColours()).toEqual(['green', 'red']);
 });
 
 test('a failed refetch does not empty the cache', async () => {

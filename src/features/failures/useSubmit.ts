@@ -1,6 +1,7 @@
 import { toApiError } from '@/api';
 import { showToast } from '@/ui';
 import type { FieldErrors, FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useWrite, type Write } from './useWrite';
 
 /** The field may be out of sight, or its user may not see at all. */
@@ -15,6 +16,7 @@ export function useSubmit<Input extends FieldValues, Output>(
   send: (values: Output) => Promise<void>,
 ): Write {
   async function sendAndMarkFields(values: Output): Promise<void> {
+    Keyboard.dismiss();
     try {
       await send(values);
     } catch (error) {

@@ -12,7 +12,7 @@ const FROM_THE_TOP = { disabled: true };
 
 interface Props<Row> extends Pick<
   FlashListProps<Row>,
-  'ListEmptyComponent' | 'onRefresh' | 'refreshing'
+  'ListEmptyComponent' | 'initialScrollIndex' | 'onRefresh' | 'refreshing'
 > {
   rows: Row[];
   renderRow: (row: Row) => ReactNode;

@@ -47,7 +47,7 @@ export function SummaryRow({
     >
       <Photo
         url={listing.thumbUrl}
-        label={`Photo of ${title}`}
+
         className="w-[32%] rounded-l-control"
       />
       {status && (

@@ -32,7 +32,7 @@ function NothingInView({ contents }: Pick<Props, 'contents'>): ReactNode {
 export function InViewSheet({ request, contents, onClose }: Props): ReactNode {
   const api = useApi();
   const query = useInfiniteQuery({
-    queryKey: [KEYS.mapList, request, contents.page?.nextCursor],
+    queryKey: [KEYS.mapList, request, contents.page?.listings.map(({ id }) => id)],
     queryFn: ({ pageParam, signal }) => api.mapPage({ ...request, cursor: pageParam }, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,

@@ -4,7 +4,7 @@ import { PAGE_MARGIN } from '@/theme';
 import { BottomSheet } from '@/ui';
 import type { ListingSummary } from '@lorg/contract';
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 interface Props {
@@ -19,16 +19,23 @@ export function ListingsSheet({ title, rows, paging, whenEmpty, onClose }: Props
   const openListing = useOpenListing();
   const { fix } = usePosition();
   const { height } = useWindowDimensions();
+  const [openedIndex, setOpenedIndex] = useState(0);
   // A sheet would cover Details, so it steps aside until the map is back.
   if (!useIsFocused()) return null;
+
+  function open(listing: ListingSummary): void {
+    setOpenedIndex(rows.indexOf(listing));
+    openListing(listing);
+  }
 
   return (
     <BottomSheet title={title} onClose={onClose}>
       <View className="shrink" style={{ height }}>
         <SummaryList
           rows={rows}
+          initialScrollIndex={openedIndex < rows.length ? openedIndex : undefined}
           renderRow={(listing) => (
-            <SummaryRow listing={listing} distanceFrom={fix} onPress={openListing} />
+            <SummaryRow listing={listing} distanceFrom={fix} onPress={open} />
           )}
           paging={paging}
           ListEmptyComponent={whenEmpty}

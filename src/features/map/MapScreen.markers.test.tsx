@@ -9,6 +9,7 @@ import {
   DUBLIN_CITY,
   expectPins,
   expectRows,
+  findTab,
   kmNorthOf,
   makeMapReady,
   mapMoves,
@@ -44,7 +45,7 @@ describe('with one pin', () => {
   test('its card shows the thumbnail', async () => {
     await tapMarker('pin');
 
-    expect(screen.getByLabelText('Photo of Bran').props.source).toMatchObject([
+    expect(screen.getByTestId('photo').props.source).toMatchObject([
       { uri: 'https://lorg.test/photos/bran-thumb.jpg' },
     ]);
   });
@@ -96,7 +97,7 @@ describe('with one pin', () => {
 
     await press(/Bran/);
 
-    expect(await screen.findByRole('tab', { name: 'Pet' })).toBeSelected();
+    expect(await findTab('Pet')).toBeSelected();
   });
 
   test('Back from Details returns to the same view and card', async () => {
@@ -146,6 +147,34 @@ test('List opens what is in view as rows', async () => {
   await openMapAt(app, CORK_CITY);
 
   await press('List');
+
+  await expectRows(['Bran']);
+});
+
+test('Back from Details returns to the same place in List', async () => {
+  app.api.insertListings(
+    times(40, (index) => ({ petName: `Pet ${index}`, createdAt: daysAgo(index) })),
+  );
+  await openMapAt(app, CORK_CITY);
+  await screen.findByTestId('bubble');
+  await press('List');
+  await scrollPastRows(30);
+
+  await press(/Pet 31/);
+  await press('Back');
+
+  await waitFor(() => expect(rowTitles()).toContain('Pet 31'));
+});
+
+test('a listing that turns out to be gone leaves List', async () => {
+  app.api.insertListings([{ petName: 'Bran' }, { petName: 'Sceolán' }]);
+  await openMapAt(app, CORK_CITY);
+  await press('List');
+  await expectRows(['Bran', 'Sceolán']);
+  app.api.store.listings.pop();
+
+  await press(/Sceolán/);
+  await press('Back');
 
   await expectRows(['Bran']);
 });

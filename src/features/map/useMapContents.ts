@@ -12,7 +12,7 @@ import {
   type PublicApi,
 } from '@/api';
 import type { CountCell, ListingPage, ListingSummary } from '@lorg/contract';
-import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery, type QueryStatus } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
@@ -70,6 +70,13 @@ function cellsFor(
     .filter(({ lost, found }) => lost + found > 0);
 }
 
+/** Each new attempt starts as pending, and the cached pins must stay through it. */
+function useFailedSinceLastSuccess(status: QueryStatus): boolean {
+  const [lastOutcome, setLastOutcome] = useState(status);
+  if (status !== 'pending' && status !== lastOutcome) setLastOutcome(status);
+  return lastOutcome === 'error';
+}
+
 /** The last reply stays on show, under the new filters, until `request` has one of its own. */
 export function useMapContents(request: MapRequest): MapContents {
   const api = useApi();
@@ -77,10 +84,11 @@ export function useMapContents(request: MapRequest): MapContents {
   const isShowing = useIsFocused();
   const {
     data: page,
-    isError,
+    status,
     refetch,
   } = useQuery({ ...mapQuery(api, request), enabled: isShowing });
-  const isOffline = !useIsOnline() || isError;
+  const hasFailed = useFailedSinceLastSuccess(status);
+  const isOffline = !useIsOnline() || hasFailed;
 
   const [lastAnswered, setLastAnswered] = useState<MapRequest | null>(null);
   if (page && lastAnswered !== request) setLastAnswered(request);

@@ -120,3 +120,23 @@ test("a search outlasts Android's permission dialog, which pauses the app", asyn
 
   expect(await outcome).toMatchObject({ status: 'found' });
 });
+
+test('a precise search is still precise after that dialog', async () => {
+  locator.locate('precise');
+  locator.stop();
+  locator.resume();
+
+  await passTime(0);
+
+  expect(source.watching()).toEqual(['high']);
+});
+
+test("a precise search waits past a mast's fix for a closer one", async () => {
+  const outcome = locator.locate('precise');
+  await passTime(500);
+
+  source.send({ ...CORK, accuracyMetres: 2000 });
+  source.send(CORK);
+
+  expect(await outcome).toEqual({ status: 'found', fix: CORK });
+});

@@ -1,6 +1,6 @@
 import type { Fix, PositionRefusal, PositionSource } from '@/native';
 import { createStore, type StoreApi } from 'zustand';
-import { after, watchForFix, type WatchPlan } from './watchForFix';
+import { after, watchForFix, type StartDelays } from './watchForFix';
 
 export type PositionProblem = PositionRefusal | 'noFix';
 
@@ -14,12 +14,18 @@ const RECENT_FIX_MS = 5 * 60_000;
 const PATIENCE_MS = 10_000;
 const GIVE_UP_MS = 60_000;
 
+interface Plan {
+  delays: StartDelays;
+  /** A rougher fix is used, but the search goes on. */
+  goodEnoughMetres: number;
+}
+
 /** Balanced accuracy uses the network and Wi-Fi, but on Android seldom GPS. High accuracy does. */
 const PLANS = {
-  quick: { balanced: 0, high: 3000 },
-  precise: { balanced: 3000, high: 0 },
-  gpsOnly: { balanced: 0, high: 0 },
-} satisfies Record<string, WatchPlan>;
+  quick: { delays: { balanced: 0, high: 3000 }, goodEnoughMetres: Infinity },
+  precise: { delays: { balanced: 3000, high: 0 }, goodEnoughMetres: 100 },
+};
+const NO_DELAYS = { balanced: 0, high: 0 };
 
 export function problemOf({ status, fix }: Position): PositionProblem | null {
   if (fix || status === 'idle' || status === 'searching' || status === 'found') return null;
@@ -30,6 +36,7 @@ export function problemOf({ status, fix }: Position): PositionProblem | null {
 export class Locator {
   readonly store: StoreApi<Position> = createStore<Position>(() => ({ status: 'idle', fix: null }));
   private attempt: AbortController | null = null;
+  private lastPlan: Plan = PLANS.quick;
 
   constructor(private readonly source: PositionSource) {}
 
@@ -48,8 +55,10 @@ export class Locator {
 
   /** For when the app comes back, since its user may have travelled or changed a setting. */
   resume(): void {
-    const wasWanted = this.store.getState().status !== 'idle';
-    if (wasWanted && !this.attempt) this.search(PLANS.quick, { mayAsk: false });
+    const { status } = this.store.getState();
+    if (status === 'idle' || this.attempt) return;
+    const wasInterrupted = status === 'searching';
+    this.search(wasInterrupted ? this.lastPlan : PLANS.quick, { mayAsk: false });
   }
 
   stop(): void {
@@ -57,8 +66,9 @@ export class Locator {
     this.attempt = null;
   }
 
-  private async search(plan: WatchPlan, permission: { mayAsk: boolean }): Promise<void> {
+  private async search(plan: Plan, permission: { mayAsk: boolean }): Promise<void> {
     this.stop();
+    this.lastPlan = plan;
     this.attempt = new AbortController();
     const { signal } = this.attempt;
     this.store.setState({ status: 'searching' });
@@ -66,12 +76,15 @@ export class Locator {
     const access = await this.source.access(permission).catch(() => 'noFix' as const);
     if (signal.aborted) return;
     if (access === 'ready') await this.listen(plan, signal);
-    else if (access === 'gpsOnly') await this.listen(PLANS.gpsOnly, signal);
+    else if (access === 'gpsOnly') await this.listen({ ...plan, delays: NO_DELAYS }, signal);
     else this.finish({ status: access, fix: null });
   }
 
-  private async listen(plan: WatchPlan, signal: AbortSignal): Promise<void> {
-    watchForFix(this.source, plan, signal, (fix) => this.finish({ status: 'found', fix }));
+  private async listen(plan: Plan, signal: AbortSignal): Promise<void> {
+    watchForFix(this.source, plan.delays, signal, (fix) => {
+      if ((fix.accuracyMetres ?? 0) <= plan.goodEnoughMetres) this.finish({ status: 'found', fix });
+      else this.store.setState({ fix });
+    });
     after(PATIENCE_MS, signal, () => this.store.setState({ status: 'noFix' }));
     after(GIVE_UP_MS, signal, () => this.stop());
 

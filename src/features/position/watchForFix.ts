@@ -1,7 +1,7 @@
 import type { Accuracy, Fix, PositionSource } from '@/native';
 
 /** How long after the start each accuracy's watch begins. */
-export type WatchPlan = Record<Accuracy, number>;
+export type StartDelays = Record<Accuracy, number>;
 
 /** Runs `action` after a delay, unless the signal aborts first. */
 export function after(delayMs: number, signal: AbortSignal, action: () => void): void {
@@ -12,7 +12,7 @@ export function after(delayMs: number, signal: AbortSignal, action: () => void):
 /** Reports fixes until the signal aborts, which also stops a watch that is still starting. */
 export function watchForFix(
   source: PositionSource,
-  plan: WatchPlan,
+  delays: StartDelays,
   signal: AbortSignal,
   onFix: (fix: Fix) => void,
 ): void {
@@ -27,6 +27,6 @@ export function watchForFix(
     else signal.addEventListener('abort', () => stop?.());
   }
 
-  after(plan.balanced, signal, () => watch('balanced'));
-  after(plan.high, signal, () => watch('high'));
+  after(delays.balanced, signal, () => watch('balanced'));
+  after(delays.high, signal, () => watch('high'));
 }

@@ -25,6 +25,7 @@ export function ListingEditor({ id, saved, onDraftDiscarded }: Props): ReactNode
   const picking = usePhotoPicking(drafted);
   const place = usePlace(drafted.form);
   const saving = useSaveListing(drafted.form, { id, isNew: !saved, isAbroad: place.isAbroad });
+  const isLocked = saving.save.isBusy;
 
   function discardDraft(): void {
     drafts.discard(id);
@@ -40,12 +41,19 @@ export function ListingEditor({ id, saved, onDraftDiscarded }: Props): ReactNode
           action={{ label: 'Discard', onPress: discardDraft }}
         />
       )}
-      <ChoiceField name="type" label="Lost or found" values={LISTING_TYPES} />
-      <ChoiceField name="petType" label="Pet type" values={PET_TYPES} />
-      <PhotoField savedUrl={saved?.photoUrl ?? null} picking={picking} />
-      <PetSection />
-      <PlaceSection place={place} />
-      <ContactSection />
+      {/* An upload can take a minute, and a change made meanwhile would not be in what is saved. */}
+      <View
+        pointerEvents={isLocked ? 'none' : 'auto'}
+        aria-hidden={isLocked}
+        className={isLocked ? 'gap-4 opacity-60' : 'gap-4'}
+      >
+        <ChoiceField name="type" label="Lost or found" values={LISTING_TYPES} />
+        <ChoiceField name="petType" label="Pet type" values={PET_TYPES} />
+        <PhotoField savedUrl={saved?.photoUrl ?? null} picking={picking} />
+        <PetSection />
+        <PlaceSection place={place} />
+        <ContactSection />
+      </View>
       <SaveButtons {...saving} isPhotoPending={picking.isBusy} />
     </FormProvider>
   );

@@ -17,11 +17,7 @@ export function SaveButtons({
 
   return (
     <>
-      <Hint
-        icon="alert-circle-outline"
-        tone="caution"
-        text={`The photo did not upload. ${uploadProblem}`}
-      />
+      <Hint icon="alert-circle-outline" tone="caution" text={uploadProblem} />
       <OnlineButton label="Retry" {...save} />
       <OnlineButton label="Save without photo" look="tinted" onPress={saveWithoutPhoto} />
     </>

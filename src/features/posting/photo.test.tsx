@@ -2,13 +2,14 @@ import {
   expectToast,
   failWith,
   fillInListing,
+  holdReplies,
   openNewListing,
   press,
   pressRetryIn,
   setUpApp,
   type,
 } from '@test/support/phone';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 const app = setUpApp();
 
@@ -98,6 +99,14 @@ describe('saving with a photo', () => {
       { url: '/photos', timeout: 120_000 },
       { url: '/listings', data: { photoKey: expect.any(String) } },
     ]);
+  });
+
+  test('locks the fields meanwhile, so that no change goes unsaved', async () => {
+    holdReplies(app.api, 'POST /photos');
+
+    await press('Save');
+
+    await waitFor(() => expect(screen.queryByLabelText('Colour')).toBeNull());
   });
 
   test('Retry after a failed upload saves with the photo', async () => {

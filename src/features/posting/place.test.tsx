@@ -11,11 +11,13 @@ import {
   kmNorthOf,
   makeMapReady,
   openNewListing,
+  passTime,
   placePin,
   press,
   sendFix,
   setUpApp,
   ST_DAVIDS_HEAD,
+  takeOverClock,
   type,
 } from '@test/support/phone';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -57,9 +59,11 @@ test('"Use my location" rounds to about 100 m', async () => {
 });
 
 test('an approximate position asks for the pin to be adjusted', async () => {
+  takeOverClock();
   await press('Use my location');
 
   await sendFix(app, { ...CORK_CITY, accuracyMetres: 2000 });
+  await passTime(10_000);
 
   expect(await screen.findByText(/Please adjust the pin/)).toBeOnTheScreen();
 });

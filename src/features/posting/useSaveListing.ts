@@ -5,9 +5,12 @@ import { useLeaveScreen } from '@/lib/goBack';
 import { showToast } from '@/ui';
 import { OUTSIDE_IRELAND_MESSAGE, type ListingFields } from '@lorg/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 import { useDrafts } from './drafts';
 import type { EditorForm, NewPhoto } from './formValues';
 import { reflectSaved } from './ownListings';
+
+const UPLOAD_FAILED = 'The photo did not upload.';
 
 interface Target {
   id: string;
@@ -27,7 +30,10 @@ export function useSaveListing(form: EditorForm, { id, isNew, isAbroad }: Target
   const queryClient = useQueryClient();
   const drafts = useDrafts();
   const leave = useLeaveScreen();
-  const upload = useMutation({ mutationFn: (photo: NewPhoto) => api.uploadPhoto(photo) });
+  const upload = useMutation({
+    mutationFn: (photo: NewPhoto) => api.uploadPhoto(photo),
+    onError: () => AccessibilityInfo.announceForAccessibility(UPLOAD_FAILED),
+  });
 
   /** A second try reuses the first one's upload. Null means that the upload failed. */
   async function keyFor(photo: NewPhoto): Promise<string | null> {
@@ -67,6 +73,6 @@ export function useSaveListing(form: EditorForm, { id, isNew, isAbroad }: Target
   return {
     save,
     saveWithoutPhoto,
-    uploadProblem: upload.error && toApiError(upload.error).message,
+    uploadProblem: upload.error && `${UPLOAD_FAILED} ${toApiError(upload.error).message}`,
   };
 }

@@ -39,7 +39,7 @@ export function ResultList({ criteria }: { criteria: Criteria }): ReactNode {
         paging={results.paging}
         ListEmptyComponent={<NoResults results={results} criteria={criteria} />}
         refreshing={isPulled && isOnline}
-        onRefresh={isOnline ? refreshOnPull : undefined}
+        onRefresh={refreshOnPull}
         bottomPadding={bottomPadding}
       />
     </>

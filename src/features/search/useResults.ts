@@ -52,6 +52,7 @@ export function useResults(criteria: Criteria): Results {
   const api = useApi();
   const queryClient = useQueryClient();
   const seen = useSeen();
+  const isOnline = useIsOnline();
   const centre = useSearchCentre(criteria.radiusKm !== null);
   const lacksPosition = criteria.radiusKm !== null && !centre;
   const request = toRequest(criteria, centre);
@@ -74,12 +75,14 @@ export function useResults(criteria: Criteria): Results {
   }, [loaded, name, queryClient]);
 
   async function refresh(): Promise<void> {
-    if (lacksPosition) return;
+    if (lacksPosition || !isOnline) return;
     queryClient.setQueryData(queryKey, firstPageOf);
     await query.refetch();
   }
 
-  const isOffline = !useIsOnline() || (query.isError && !query.isFetchNextPageError);
+  // `isError` clears while a first page is tried again, and the cached rows must stay through that.
+  const hasFailed = loaded ? query.isRefetchError : query.errorUpdateCount > 0;
+  const isOffline = !isOnline || hasFailed;
   const rows = loaded ?? (isOffline ? cachedRows(seen, criteria) : []);
   return { rows, paging: loaded && pagingOf(query), isOffline, lacksPosition, refresh };
 }

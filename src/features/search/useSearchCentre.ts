@@ -8,7 +8,7 @@ const REAL_MOVE_KM = 0.25;
 /** Where "near me" is measured from. It looks for the position only when that filter is on. */
 export function useSearchCentre(isWanted: boolean): Point | null {
   const locator = useLocator();
-  const { fix } = usePosition();
+  const { fix, status } = usePosition();
   const [centre, setCentre] = useState<Point | null>(null);
 
   const hasMoved = fix && (!centre || distanceKm(centre, fix) > REAL_MOVE_KM);
@@ -18,5 +18,7 @@ export function useSearchCentre(isWanted: boolean): Point | null {
     if (isWanted) locator.locate();
   }, [isWanted, locator]);
 
-  return isWanted && fix ? centre : null;
+  // Losing the fix indoors keeps the last centre. Withdrawing the position does not.
+  const isRefused = status === 'denied' || status === 'switchedOff';
+  return isWanted && !isRefused ? centre : null;
 }

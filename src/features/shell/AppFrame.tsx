@@ -32,7 +32,10 @@ export function AppFrame(): ReactNode {
         <DataProvider onReadFailure={announceReadFailure}>
           <ThemeProvider value={theme}>
             <StatusBar style="auto" />
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={{ headerShown: false }}>
+              {/* A swipe there pans the zoomed photo. */}
+              <Stack.Screen name="listing/[id]/photo" options={{ gestureEnabled: false }} />
+            </Stack>
             <ToastHost />
           </ThemeProvider>
         </DataProvider>

@@ -1,5 +1,5 @@
 import { SHADOWS } from '@/theme';
-import { Icon, Text, Touchable } from '@/ui';
+import { Icon, TAB_ROLE, Text, Touchable } from '@/ui';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -30,7 +30,7 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
         return (
           <Touchable
             key={route}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isActive}
             onPress={() => navigation.navigate(route)}

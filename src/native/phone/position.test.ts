@@ -1,10 +1,11 @@
 import { Accuracy } from 'expo-location';
 import ExpoLocation from 'expo-location/build/ExpoLocation';
+import { Platform } from 'react-native';
 import { position } from './position';
 
 jest.mock('expo-location/build/ExpoLocation', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
-  getForegroundPermissionsAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
   getProviderStatusAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   watchPositionImplAsync: jest.fn(),
@@ -33,7 +34,6 @@ test.each([
 });
 
 test('a check shows no prompt', async () => {
-  ExpoLocation.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   ExpoLocation.getProviderStatusAsync.mockResolvedValue(SWITCHED_ON);
 
   await position.access({ mayAsk: false });
@@ -60,17 +60,25 @@ test.each([
   });
 });
 
-test('a watch reports each location as a fix', async () => {
-  const onFix = jest.fn();
-  const stop = await position.watch('balanced', onFix);
+async function fixesFrom(location) {
+  const fixes = [];
+  const stop = await position.watch('balanced', (fix) => fixes.push(fix));
   const [watchId] = ExpoLocation.watchPositionImplAsync.mock.lastCall;
   const [, emit] = ExpoLocation.addListener.mock.lastCall;
-
-  emit({ watchId, location: LOCATION });
+  emit({ watchId, location });
   stop();
+  return fixes;
+}
 
-  expect(onFix).toHaveBeenCalledWith(FIX);
+test('a watch reports each location as a fix', async () => {
+  expect(await fixesFrom({ ...LOCATION, timestamp: Date.now() })).toEqual([FIX]);
 });
+
+if (Platform.OS === 'ios') {
+  test('the old location that opens a watch is not a fix', async () => {
+    expect(await fixesFrom({ ...LOCATION, timestamp: Date.now() - 600_000 })).toEqual([]);
+  });
+}
 
 test('stopping removes the native watch', async () => {
   const stop = await position.watch('balanced', () => {});

@@ -1,3 +1,4 @@
+import { TAB_ROLE } from '@/ui';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 const ROW_POINTS = 100;
@@ -15,7 +16,8 @@ export async function press(name, role = 'button') {
 }
 
 export const choose = (name) => press(name, 'radio');
-export const openTab = (name) => press(name, 'tab');
+export const openTab = (name) => press(name, TAB_ROLE);
+export const findTab = (name) => screen.findByRole(TAB_ROLE, { name });
 
 export async function type(label, text) {
   const field = await screen.findByLabelText(label);

@@ -9,10 +9,11 @@ import {
 import { CORK_CITY, DUBLIN_CITY } from '@test/support/samples';
 import { render, screen } from '@testing-library/react-native';
 import { useIsFocused } from 'expo-router';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { Canvas } from './Canvas';
 
 jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
+jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ bottom: 34 }) }));
 
 const CORK_CAMERA = { centre: CORK_CITY, zoom: 14 };
 const onPress = jest.fn();
@@ -80,6 +81,10 @@ describe('on a change to dark mode', () => {
   test('the view stays where the user left it', () => {
     expect(mapMoves().at(-1)).toMatchObject(coordinateOf(DUBLIN_CITY));
   });
+});
+
+test('the padding leaves out the home bar on iOS, which adds it by itself', () => {
+  expect(nativeMap().props.mapPadding.bottom).toBe(Platform.select({ ios: 46, android: 80 }));
 });
 
 test('a marker tap neither recentres nor brings up the toolbar', () => {

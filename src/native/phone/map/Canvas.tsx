@@ -2,8 +2,9 @@ import type { Camera } from '@/lib/mapGeometry';
 import { useScheme } from '@/theme';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import MapView, { type MapViewProps, type Region } from 'react-native-maps';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CanvasProps } from '../../device';
 import { toRegion, toViewport } from './regions';
 import { usePressHandlers } from './usePressHandlers';
@@ -31,6 +32,9 @@ export function Canvas({
   children,
 }: CanvasProps): ReactNode {
   const { width } = useWindowDimensions();
+  const { bottom: homeBar } = useSafeAreaInsets();
+  // iOS adds the safe area to a map's padding by itself.
+  const paddedAlready = Platform.OS === 'ios' ? homeBar : 0;
   const scheme = useScheme();
   const isFocused = useIsFocused();
   const pressHandlers = usePressHandlers(onPress);
@@ -77,7 +81,12 @@ export function Canvas({
           style={styles.map}
           initialRegion={initialRegion}
           userInterfaceStyle={scheme}
-          mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+          mapPadding={{
+            top: 0,
+            right: 0,
+            bottom: Math.max(0, bottomInset - paddedAlready),
+            left: 0,
+          }}
           showsUserLocation={showsUser}
           onMapReady={() => setReadyScheme(scheme)}
           onRegionChange={reportRegion}
