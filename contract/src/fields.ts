@@ -57,6 +57,7 @@ export const emailField = z
   .string('Enter your e-mail address')
   .trim()
   .toLowerCase()
+  .overwrite((address) => address.replaceAll('’', "'"))
   .min(1, 'Enter your e-mail address')
   .max(EMAIL_MAX_LENGTH, 'That e-mail address is too long')
   .pipe(z.email('Enter an e-mail address like name@example.ie'));

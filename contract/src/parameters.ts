@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+/** PostgreSQL raises an error where arithmetic on a vanishingly small number reaches zero. */
+const MOST_DECIMALS = 20;
 const NO_FILTER = ['', 'both', 'any'];
 
 /** A repeated key reaches us as an array, which is the only way for it not to be a string. */
@@ -40,7 +42,7 @@ export function decimal(name: string, min: number, max: number) {
   const message = `${name} must be a number from ${min} to ${max}`;
   return parameter(name)
     .regex(DECIMAL_PATTERN, message)
-    .transform(Number)
+    .transform((text) => Number(Number(text).toFixed(MOST_DECIMALS)))
     .pipe(z.number(message).min(min, message).max(max, message));
 }
 

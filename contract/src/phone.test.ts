@@ -7,6 +7,8 @@ test.each([
   '00353 87 1234567',
   '+353 (0)87 1234567',
   ' 087.123.4567 ',
+  '87 123 4567',
+  '353871234567',
   '\u202A+353\u00A087\u00A0123\u20114567\u202C',
 ])('%j is the Irish mobile +353871234567', (typed) => {
   expect(normalisePhone(typed)).toBe('+353871234567');
@@ -27,9 +29,15 @@ test('a British mobile is accepted', () => {
   expect(normalisePhone('07400 123456')).toBe('+447400123456');
 });
 
-test.each(['087 123 456', '087 123 45678', '087 023 45678', '12345', 'ring me'])(
-  '%s is refused',
-  (typed) => {
-    expect(normalisePhone(typed)).toBeNull();
-  },
-);
+test.each([
+  '087 123 456',
+  '087 123 45678',
+  '087 023 45678',
+  '12345',
+  '285 1234',
+  '9123 4567',
+  '023 881 23456',
+  'ring me',
+])('%s is refused', (typed) => {
+  expect(normalisePhone(typed)).toBeNull();
+});

@@ -1,21 +1,31 @@
-import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/max';
-
-/** Six of the 32 counties use British numbers. */
-const REGIONS = ['IE', 'GB'] as const;
+import {
+  parseIncompletePhoneNumber,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
 
 /** 048 reaches a northern landline only from the Republic. Its +44 28 form works anywhere. */
 const NORTHERN_SHORTCUT = /^\+35348(?=\d{8}$)/;
 
-/** An 087 mobile with one digit too many reads as a British premium line. */
-function isCallable(reading: PhoneNumber | undefined): boolean {
-  return reading !== undefined && reading.isValid() && reading.getType() !== 'PREMIUM_RATE';
+/** Without its area code, a landline's first digits would be taken for another town's code. */
+function isIrishOrInternational(reading: PhoneNumber, typed: string): boolean {
+  const hasCode = /^(0|\+|353)/.test(parseIncompletePhoneNumber(typed));
+  return hasCode || reading.getType() === 'MOBILE';
 }
 
-/** The number in E.164, or null when it is not a phone number. */
+/** The north uses these two kinds. Any other British reading is an Irish number with a slip in it. */
+function isNorthern(reading: PhoneNumber, typed: string): boolean {
+  return reading.getType() === 'MOBILE' || /^(0|44)28/.test(parseIncompletePhoneNumber(typed));
+}
+
+/** The number in E.164, read as Irish and then as British, or null when it is neither. */
 export function normalisePhone(typed: string): string | null {
-  const readings = REGIONS.map((region) => parsePhoneNumberFromString(typed, region));
-  const valid = readings.find(isCallable);
-  return valid ? valid.number.replace(NORTHERN_SHORTCUT, '+4428') : null;
+  const irish = parsePhoneNumberFromString(typed, 'IE');
+  if (irish?.isValid() && isIrishOrInternational(irish, typed)) {
+    return irish.number.replace(NORTHERN_SHORTCUT, '+4428');
+  }
+  const british = parsePhoneNumberFromString(typed, 'GB');
+  return british?.isValid() && isNorthern(british, typed) ? british.number : null;
 }
 
 /** An E.164 number with spaces, for reading. */

@@ -17,7 +17,7 @@ import { normalisePhone } from './phone.ts';
 const phoneField = z
   .string()
   .transform(normalisePhone)
-  .pipe(z.string('Enter a phone number like 087 123 4567'));
+  .pipe(z.string('Enter the full number, like 087 123 4567'));
 
 export function earliestEventDate(): Day {
   return addDays(todayInIreland(), -EVENT_MAX_AGE_DAYS);

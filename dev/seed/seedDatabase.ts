@@ -1,7 +1,8 @@
 import { DAY_MS, type Place, type Point } from '@lorg/contract';
 import Chance from 'chance';
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
 import { inTransaction, type Database } from '../../server/src/db/connection.ts';
 import { listings } from '../../server/src/db/tables/listings.ts';
 import { posters } from '../../server/src/db/tables/posters.ts';
@@ -36,7 +37,7 @@ const NEARBY: Wishes[] = [
 
 async function storePhoto(folder: string, fileName: string): Promise<string> {
   const key = randomUUID();
-  const photo = await readFile(new URL(`photos/${fileName}`, import.meta.url));
+  const photo = fileURLToPath(new URL(`photos/${fileName}`, import.meta.url));
   await writePhotoFiles(folder, key, await reencodeUpload({ photo }));
   return key;
 }

@@ -17,15 +17,20 @@ LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN regexp_replace(unaccent(words), '[^[:alnum:]]+', ' ', 'g');--> statement-breakpoint
 -- Each word as written and as its stem. O'Connell also gives "oconnell".
 CREATE FUNCTION listing_words(
-	pet_name text, breed text, colour text, pet_type pet_type, town text, county county, description text
+	type listing_type, pet_name text, breed text, colour text, pet_type pet_type,
+	town text, county county, description text
 ) RETURNS tsvector
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN (
 	SELECT strip(to_tsvector('simple', plain) || to_tsvector('english_stems', plain))
-	FROM unaccent(concat_ws(' ', pet_name, breed, colour, pet_type, town, county, description)) AS written,
+	FROM unaccent(concat_ws(' ', type, pet_name, breed, colour, pet_type, town, county, description)) AS written,
 		regexp_replace(written, '(\w+)''(\w+)', '\1 \2 \1\2', 'g') AS spelt_both_ways,
 		plain_words(spelt_both_ways) AS plain
 );--> statement-breakpoint
+-- One "name":value pair. A generated column cannot call to_json itself.
+CREATE FUNCTION json_field(name text, value anyelement) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+AS $$ SELECT concat(to_json(name), ':', coalesce(to_json(value), 'null')) $$;--> statement-breakpoint
 CREATE TABLE "listings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"type" "listing_type" NOT NULL,
@@ -49,7 +54,8 @@ CREATE TABLE "listings" (
 	"status" "listing_status" DEFAULT 'active' NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	"search_words" "tsvector" GENERATED ALWAYS AS (listing_words(pet_name, breed, colour, pet_type, town, county, description)) STORED,
+	"summary_fields" text GENERATED ALWAYS AS (json_field('id', id) || ',' || json_field('type', type) || ',' || json_field('petType', pet_type) || ',' || json_field('petName', pet_name) || ',' || json_field('breed', breed) || ',' || json_field('colour', colour) || ',' || json_field('town', town) || ',' || json_field('county', county) || ',' || json_field('eventDate', event_date) || ',' || json_field('lat', lat) || ',' || json_field('lng', lng)) STORED,
+	"search_words" "tsvector" GENERATED ALWAYS AS (listing_words(type, pet_name, breed, colour, pet_type, town, county, description)) STORED,
 	CONSTRAINT "listings_lat_in_ireland" CHECK ("listings"."lat" between 51.3 and 55.5),
 	CONSTRAINT "listings_lng_in_ireland" CHECK ("listings"."lng" between -10.7 and -5.3),
 	CONSTRAINT "listings_description_length" CHECK (char_length("listings"."description") between 10 and 1000),
@@ -122,8 +128,8 @@ ALTER TABLE "contact_messages" ADD CONSTRAINT "contact_messages_listing_id_listi
 ALTER TABLE "loose_photos" ADD CONSTRAINT "loose_photos_owner_id_posters_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."posters"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_poster_id_posters_id_fk" FOREIGN KEY ("poster_id") REFERENCES "public"."posters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("created_at","id","lat","lng","type","pet_type","county") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "listings_newest_in_county" ON "listings" USING btree ("county","created_at","id","pet_type","type","lat","lng") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "listings_near" ON "listings" USING btree ((floor(lat * 10) * 1000 + floor(lng * 10)),"lat","lng","type","pet_type","county") WHERE status = 'active' and (floor(lat * 10) * 1000 + floor(lng * 10)) is not null;--> statement-breakpoint
+CREATE INDEX "listings_newest_in_county" ON "listings" USING btree ("county","created_at","id","pet_type","type") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_near" ON "listings" USING btree ((floor(lat * 10) * 1000 + floor(lng * 10)),"created_at","id","lat","lng","type","pet_type","county") WHERE status = 'active' and (floor(lat * 10) * 1000 + floor(lng * 10)) is not null;--> statement-breakpoint
 CREATE INDEX "listings_matches" ON "listings" USING btree ("pet_type","type","event_date","lat","lng","id") WHERE status = 'active' and "listings"."event_date" is not null;--> statement-breakpoint
 CREATE INDEX "listings_words" ON "listings" USING gin ("search_words") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_owner" ON "listings" USING btree ("owner_id");--> statement-breakpoint

@@ -1,12 +1,12 @@
 import compress from '@fastify/compress';
-import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import fastify, { type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
 import { authRoutes } from './auth/routes.ts';
 import { contactRoutes } from './contact/routes.ts';
 import { feedbackRoutes } from './feedback/routes.ts';
 import { replyWithError } from './http/errorReply.ts';
 import { healthRoutes } from './http/health.ts';
 import { notFound } from './http/HttpError.ts';
-import { RouteLog } from './http/logging.ts';
+import { DISCREET_SERIALIZERS, RouteLog } from './http/logging.ts';
 import { listingRoutes } from './listings/routes.ts';
 import { matchRoutes } from './matches/routes.ts';
 import { pageRoutes } from './page/routes.ts';
@@ -36,11 +36,11 @@ const SUBJECTS = [
   pageRoutes,
 ];
 
-export type LoggerOptions = FastifyServerOptions['logger'];
+export type LoggerOptions = Pick<FastifyLoggerOptions, 'level' | 'stream'>;
 
-export function buildApp(services: Services, logger: LoggerOptions = true): FastifyInstance {
+export function buildApp(services: Services, logger: LoggerOptions = {}): FastifyInstance {
   const app = fastify({
-    logger,
+    logger: { ...logger, serializers: DISCREET_SERIALIZERS },
     logController: new RouteLog(),
     bodyLimit: JSON_BODY_MAX_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -1,6 +1,5 @@
 import closeWithGrace from 'close-with-grace';
 import { readConfig } from './config.ts';
-import { describeFailure } from './http/logging.ts';
 import { createServer } from './server.ts';
 
 /** Under the 30 s that most process managers wait before they kill. */
@@ -11,7 +10,7 @@ async function start(): Promise<void> {
   const app = await createServer(config);
 
   closeWithGrace({ delay: SHUTDOWN_LIMIT_MS }, async ({ err: error }) => {
-    if (error) app.log.fatal({ failure: describeFailure(error) }, 'stopping after an error');
+    if (error) app.log.fatal({ err: error }, 'stopping after an error');
     await app.close();
   });
   await app.listen({ host: config.HOST, port: config.PORT });

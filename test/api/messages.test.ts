@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { BOTH_APIS } from '../support/bothApis.ts';
 import { countStatuses } from '../support/client.ts';
+import { signIn } from '../support/poster.ts';
 import { feedbackFields, messageFields, times } from '../support/samples.ts';
 import { setUpServer } from '../support/setUpServer.ts';
 
@@ -48,6 +49,17 @@ describe.each(BOTH_APIS)('messages to %s', (_, start) => {
     const listing = await api.insertListing({ status });
 
     expect((await contact(listing)).status).toBe(replyStatus);
+  });
+
+  test('a message repeated after the reunion is still accepted', async () => {
+    const mary = await signIn(api);
+    const { body: listing } = await mary.postListing();
+    const id = randomUUID();
+    await contact(listing, { id });
+
+    await mary.patch(`/listings/${listing.id}`, { status: 'reunited' });
+
+    expect((await contact(listing, { id })).status).toBe(202);
   });
 
   test('a device sends 3 pieces of feedback an hour', async () => {

@@ -86,6 +86,14 @@ describe.each(BOTH_APIS)('posting to %s', (_, start) => {
     expect(body).toMatchObject({ id: first.id, colour: 'Black' });
   });
 
+  test("a deleted listing's link cannot be taken over", async () => {
+    const stranger = await signIn(api, 'stranger@example.ie');
+    const { id } = (await mary.postListing()).body;
+    await mary.delete(`/listings/${id}`);
+
+    expect((await stranger.postListing({ id })).status).toBe(404);
+  });
+
   test('an edit changes only the fields that it sends', async () => {
     const path = await pathOfMarys({ petName: 'Bran', breed: 'Beagle' });
 

@@ -9,14 +9,13 @@ export function addMessageRoutes(app, store) {
   app.post('/listings/:id/contact', (request, response) => {
     const message = contactMessageSchema.parse(request.body);
     const listing = requirePublicListing(store, request.params.id);
+    if (isRepeat(store.messages, message)) return response.status(202).end();
     if (listing.status === 'reunited') {
       throw refusal(409, 'conflict', 'This pet is home, so its listing takes no more messages');
     }
-    if (!isRepeat(store.messages, message)) {
-      charge(store, 'messagesPerSender', message.senderEmail);
-      charge(store, 'messagesPerListing', listing.id);
-      store.messages.push({ ...message, listingId: listing.id });
-    }
+    charge(store, 'messagesPerSender', message.senderEmail);
+    charge(store, 'messagesPerListing', listing.id);
+    store.messages.push({ ...message, listingId: listing.id });
     response.status(202).end();
   });
 

@@ -66,8 +66,7 @@ export function addPostingRoutes(app, store) {
   app.post('/listings', (request, response) => {
     const ownerId = requirePosterId(store, request);
     const id = chosenIdSchema.parse(request.body).id ?? randomUUID();
-    const isRepeat = store.listings.some((row) => row.id === id);
-    if (isRepeat) return response.json(editListing(store, request, id));
+    if (store.usedListingIds.has(id)) return response.json(editListing(store, request, id));
 
     const fields = listingFieldsSchema().parse(request.body);
     requirePlace(fields);

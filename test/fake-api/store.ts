@@ -6,6 +6,7 @@ export const PUBLIC_URL = 'https://lorg.test';
 export function emptyStore() {
   return {
     listings: [],
+    usedListingIds: new Set(),
     messages: [],
     feedback: [],
     codes: new Map(),
@@ -42,6 +43,7 @@ export function addListing(store, fields) {
     ...fields,
   };
   store.listings.push(row);
+  store.usedListingIds.add(row.id);
   return row;
 }
 

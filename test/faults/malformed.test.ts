@@ -31,6 +31,7 @@ const oddText = fc.oneof(
   fc.constantFrom(
     '1e-320,1e-320,1e-319,1e-319',
     '-53,172',
+    '1e-323,0',
     '1e-200,1e-200',
     `9999999999999_${SOME_ID}`,
   ),

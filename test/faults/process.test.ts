@@ -43,7 +43,8 @@ test('a kill during writes loses nothing that was acknowledged', async () => {
   const mary = await signIn(server);
   const acknowledged = [];
   async function postThenMaybeKill() {
-    acknowledged.push((await mary.postListing()).body.id);
+    const { status, body } = await mary.postListing();
+    if (status === 201) acknowledged.push(body.id);
     if (acknowledged.length === 20) await running.signal('SIGKILL');
   }
 

@@ -5,7 +5,7 @@ function refusal(responseCode, message) {
   return Object.assign(new Error(message), { responseCode });
 }
 
-/** A real SMTP server that keeps what it receives, and can go down, hang or refuse. */
+/** A real SMTP server that keeps what it receives, and can go down or refuse. */
 export async function openInbox() {
   const port = await getPort({ host: '127.0.0.1' });
   const mails = [];
@@ -33,7 +33,6 @@ export async function openInbox() {
     lastCodeFor: (address) => mailsTo(address).at(-1).text.match(/\d{6}/)[0],
     start,
     stop,
-    hang: () => start({ onRcptTo() {} }),
     refuseRecipients: (code) =>
       start({ onRcptTo: ({ address }, _session, done) => done(refusal(code, `No ${address}`)) }),
     refuseSender: (code) =>

@@ -2,6 +2,7 @@ import { clientFor, countStatuses } from '@test/support/client.ts';
 import { listen } from '@test/support/realServer.ts';
 import { times } from '@test/support/samples.ts';
 import { setUpServer } from '@test/support/setUpServer.ts';
+import { setTimeout } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 
 const server = setUpServer();
@@ -67,9 +68,9 @@ test('the limit of 3 codes holds across two servers', async () => {
 
 test('one IP address gets 300 codes an hour', async () => {
   await askForCode();
-  await server.sql(`update rate_limits set points = 300 where key like 'codesPerIp%'`);
+  await server.sql(`update rate_limits set points = 299 where key like 'codesPerIp%'`);
 
-  expect((await server.post('/auth/code', { email: 'other@example.ie' })).status).toBe(429);
+  expect(countStatuses([await askForCode(), await askForCode()])).toEqual({ 204: 1, 429: 1 });
 });
 
 test('SMTP being down is a 502', async () => {
@@ -78,10 +79,20 @@ test('SMTP being down is a 502', async () => {
   expect((await askForCode()).status).toBe(502);
 });
 
-test('SMTP hanging is a 502', async () => {
-  await server.inbox.hang();
+test('a send that would take 10 s is called off, with a 502 and no mail', async () => {
+  const pause = setTimeout(10_000);
+  await server.inbox.start({ onRcptTo: (_address, _session, accept) => pause.then(accept) });
 
-  expect((await askForCode()).status).toBe(502);
+  const { status } = await askForCode();
+  await pause.then(() => setTimeout(300));
+
+  expect({ status, mails: server.inbox.mails }).toEqual({ status: 502, mails: [] });
+});
+
+test("an address typed with a phone's curly apostrophe gets its code", async () => {
+  await server.post('/auth/code', { email: 'sean.o’brien@example.ie' });
+
+  expect(server.inbox.mailsTo("sean.o'brien@example.ie")).toHaveLength(1);
 });
 
 test('codes that were not sent cost none of the three', async () => {

@@ -6,7 +6,6 @@ import {
 } from '@lorg/contract';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { createHmac, randomInt } from 'node:crypto';
-import pTimeout from 'p-timeout';
 import { inTransaction, type Connection } from '../db/connection.ts';
 import { loginCodes } from '../db/tables/signIn.ts';
 import { HttpError } from '../http/HttpError.ts';
@@ -15,7 +14,7 @@ import type { Mail } from '../mail/mailer.ts';
 import type { Services } from '../services.ts';
 
 const SEND_LIMIT_MS = 8000;
-const NOT_SENT = { code: 'mail_failed', message: 'We could not send the code' };
+const NOT_SENT = { code: 'mail_failed', message: 'We could not send a code to that address' };
 
 /** Keyed, because a million codes are quick to try against a plain hash. */
 function hashCode(secret: string, { email, code }: CodeAnswer): string {
@@ -46,22 +45,24 @@ async function saveCode({ db, config }: Services, answer: CodeAnswer): Promise<v
 }
 
 /** Saves the code only once it is mailed, so a failed send leaves the previous one working. */
-export async function sendCode(services: Services, email: string, network: string): Promise<void> {
-  const { db, mailer } = services;
+async function mailThenSave(services: Services, email: string, charges: Charge[]): Promise<void> {
   const code = String(randomInt(10 ** LOGIN_CODE_DIGITS)).padStart(LOGIN_CODE_DIGITS, '0');
+  try {
+    await services.mailer.send(codeMail({ email, code }), AbortSignal.timeout(SEND_LIMIT_MS));
+  } catch (cause) {
+    await inTransaction(services.db, (transaction) => refund(transaction, charges));
+    throw new HttpError(502, NOT_SENT, { cause });
+  }
+  await saveCode(services, { email, code });
+}
+
+export async function sendCode(services: Services, email: string, network: string): Promise<void> {
   const charges: Charge[] = [
     ['codesPerEmail', email],
     ['codesPerIp', network],
   ];
-
-  await inTransaction(db, (transaction) => charge(transaction, charges));
-  try {
-    await pTimeout(mailer.send(codeMail({ email, code })), { milliseconds: SEND_LIMIT_MS });
-  } catch (cause) {
-    await inTransaction(db, (transaction) => refund(transaction, charges));
-    throw new HttpError(502, NOT_SENT, { cause });
-  }
-  await saveCode(services, { email, code });
+  await inTransaction(services.db, (transaction) => charge(transaction, charges));
+  await mailThenSave(services, email, charges);
 }
 
 /** Counting the attempt locks the row, so parallel guesses take turns. */

@@ -49,6 +49,25 @@ describe('deleting an account', () => {
     expect(await readdir(server.photoFolder)).toEqual([]);
   });
 
+  test('deletes a photo that is still being uploaded', async () => {
+    const upload = mary.upload({ photo: await plainJpeg(7000, 7000) });
+    await expect
+      .poll(() => server.sql('select from loose_photos'), { interval: 1 })
+      .toHaveLength(1);
+
+    await Promise.all([mary.delete('/me'), upload]);
+
+    expect(await readdir(server.photoFolder)).toEqual([]);
+  });
+
+  test('does not deadlock with a listing that is being posted', async () => {
+    const { photoKey } = (await mary.upload({ photo: await plainJpeg() })).body;
+
+    const replies = await Promise.all([mary.postListing({ photoKey }), mary.delete('/me')]);
+
+    expect(replies.map(({ status }) => status)).not.toContain(500);
+  });
+
   test("leaves other posters' listings", async () => {
     const { id } = await server.insertListing();
 

@@ -8,9 +8,12 @@ export type Queryable = Database | Connection;
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
-/** Both run out before the app's own 15 s, so that the app hears why. */
+/** These run out before the app's own 15 s, so that the app hears why. */
 const CONNECT_TIMEOUT_MS = 4000;
-const QUERY_TIMEOUT_MS = 10_000;
+const STATEMENT_TIMEOUT_MS = 8000;
+const SILENCE_TIMEOUT_MS = 10_000;
+
+export const NO_TIME_LIMIT = { statement_timeout: 0, query_timeout: 0 };
 
 /** SQLSTATE classes: a broken connection, no resources left, a shutdown or cancellation. */
 const OUTAGE_CODES = /^(08|53|57)/;
@@ -25,7 +28,8 @@ export function openDatabase(url: string, options: pg.PoolConfig = {}): Database
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: SILENCE_TIMEOUT_MS,
     ...options,
   });
   pool.on('error', ignoreBrokenConnection);
@@ -43,9 +47,13 @@ export async function inTransaction<Result>(
   });
   try {
     const connection = drizzle(client, DRIZZLE_OPTIONS);
-    return await connection.transaction(() => work(connection));
-  } finally {
+    const result = await connection.transaction(() => work(connection));
     client.release();
+    return result;
+  } catch (error) {
+    // After an outage the rollback may not have run, so the connection is closed, not reused.
+    client.release(isDatabaseOutage(error));
+    throw error;
   }
 }
 

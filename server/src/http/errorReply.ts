@@ -3,7 +3,6 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 import { isDatabaseOutage, lostItsParentRow } from '../db/connection.ts';
 import { HttpError, notFound } from './HttpError.ts';
-import { describeFailure } from './logging.ts';
 
 function toHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
@@ -25,6 +24,6 @@ export function replyWithError(
   reply: FastifyReply,
 ): void {
   const { status, detail, headers } = toHttpError(error);
-  if (status >= 500) request.log.error({ failure: describeFailure(error) }, 'request failed');
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
   reply.code(status).headers(headers).send({ error: detail });
 }

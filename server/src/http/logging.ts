@@ -19,6 +19,11 @@ export function describeFailure(error: unknown): Failure {
   };
 }
 
+/** Whoever logs an error under `err`, a plugin included, logs it without its message. */
+export const DISCREET_SERIALIZERS: Record<string, (value: unknown) => unknown> = {
+  err: describeFailure,
+};
+
 /** One line a request, with its route but not its URL or sender: bounds show where someone lives. */
 export class RouteLog extends LogController {
   override incomingRequest(): void {}

@@ -4,7 +4,6 @@ import { messageFields } from '@test/support/samples.ts';
 import { setUpServer } from '@test/support/setUpServer.ts';
 import { readdir } from 'node:fs/promises';
 import { beforeEach, expect, test } from 'vitest';
-import { cleanUp } from './cleanUp.ts';
 
 const server = setUpServer();
 let listing;
@@ -19,7 +18,8 @@ beforeEach(async () => {
 
 async function cleanUpAfter(age, table, column) {
   await server.sql(`update ${table} set ${column} = ${column} - $1::interval`, [age]);
-  await cleanUp({ db: server.db, config: { PHOTO_DIR: server.photoFolder } }, console);
+  await server.sql(`select graphile_worker.add_job('clean_up')`);
+  await expect.poll(() => server.sql('select from graphile_worker.jobs')).toEqual([]);
 }
 
 test.each([

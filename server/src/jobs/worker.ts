@@ -64,7 +64,7 @@ export async function runJobs(
       await Promise.race([runner.promise, aborted]);
       if (signal.aborted) await runner.stop();
     } catch (error) {
-      log.error({ failure: describeFailure(error) }, 'the job runner failed');
+      log.error({ err: error }, 'the job runner failed');
     }
     await Promise.race([setTimeout(RESTART_DELAY_MS), aborted]);
   }

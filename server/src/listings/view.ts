@@ -5,7 +5,7 @@ import { photoUrls } from '../photos/names.ts';
 const NO_PHOTO = { photoUrl: null, thumbUrl: null };
 
 export function toOwnerView(row: ListingRow, publicUrl: string): Listing {
-  const { ownerId, searchWords, createdAt, updatedAt, ...fields } = row;
+  const { ownerId, searchWords, summaryFields, createdAt, updatedAt, ...fields } = row;
   return {
     ...fields,
     ...(row.photoKey ? photoUrls(publicUrl, row.photoKey) : NO_PHOTO),

@@ -11,7 +11,7 @@ export interface Mail {
 }
 
 export interface Mailer {
-  send(mail: Mail): Promise<void>;
+  send(mail: Mail, signal?: AbortSignal): Promise<void>;
 }
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -37,8 +37,13 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Config): Mailer {
   });
 
   return {
-    async send({ paragraphs, ...headers }) {
-      await transport.sendMail({ from: MAIL_FROM, ...headers, text: paragraphs.join('\n\n') });
+    async send({ paragraphs, ...headers }, signal) {
+      await transport.sendMail({
+        from: MAIL_FROM,
+        ...headers,
+        signal,
+        text: paragraphs.join('\n\n'),
+      });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { addDays, type Match } from '@lorg/contract';
+import { addDays, type ListingSummary, type Match } from '@lorg/contract';
 import { inArray } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { listings, type ListingRow } from '../db/tables/listings.ts';
@@ -37,7 +37,10 @@ export async function findMatches(
     .orderBy(kmFromNear, listings.id)
     .limit(NEAREST_RANKED);
   const candidates = await db
-    .select({ listing: summaryJson(publicUrl), sex: listings.sex })
+    .select({
+      listing: summaryJson(publicUrl).mapWith((json): ListingSummary => JSON.parse(json)),
+      sex: listings.sex,
+    })
     .from(listings)
     .where(inArray(listings.id, nearest))
     .execute(filters);

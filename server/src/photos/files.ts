@@ -10,6 +10,10 @@ export interface PhotoFiles {
 
 const NOT_STORED = { code: 'storage_failed', message: 'We cannot store photos just now' };
 
+export function storageFailure(cause: unknown): HttpError {
+  return new HttpError(503, NOT_STORED, { cause });
+}
+
 export async function writePhotoFiles(
   folder: string,
   key: string,
@@ -20,7 +24,7 @@ export async function writePhotoFiles(
     await writeFile(join(folder, names.photo), files.photo, { flush: true });
     await writeFile(join(folder, names.thumbnail), files.thumbnail, { flush: true });
   } catch (cause) {
-    throw new HttpError(503, NOT_STORED, { cause });
+    throw storageFailure(cause);
   }
 }
 

@@ -3,7 +3,6 @@ import { eq, isNull, lt } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../db/connection.ts';
 import { loosePhotos } from '../db/tables/photos.ts';
-import { describeFailure } from '../http/logging.ts';
 import type { Services } from '../services.ts';
 import { removePhotoFiles } from './files.ts';
 
@@ -21,6 +20,6 @@ export async function purgePhotos({ db, config }: Services, log: FastifyBaseLogg
       await db.delete(loosePhotos).where(eq(loosePhotos.key, key));
     }
   } catch (error) {
-    log.error({ failure: describeFailure(error) }, 'could not delete discarded photos');
+    log.error({ err: error }, 'could not delete discarded photos');
   }
 }

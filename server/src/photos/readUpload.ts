@@ -1,10 +1,12 @@
 import { PHOTO_MAX_MEGABYTES } from '@lorg/contract';
 import type { FastifyRequest } from 'fastify';
 import { badField, HttpError } from '../http/HttpError.ts';
+import { storageFailure } from './files.ts';
 
+/** Paths of temporary files, which are deleted once the request has its reply. */
 export interface Upload {
-  photo: Buffer;
-  thumbnail?: Buffer;
+  photo: string;
+  thumbnail?: string;
 }
 
 const LIMITS = {
@@ -18,23 +20,17 @@ const TOO_LARGE = {
   message: `The photo must be at most ${PHOTO_MAX_MEGABYTES} MB`,
 };
 
-async function readFiles(request: FastifyRequest): Promise<Map<string, Buffer>> {
-  const files = new Map<string, Buffer>();
-  try {
-    for await (const file of request.files({ limits: LIMITS })) {
-      files.set(file.fieldname, await file.toBuffer());
-    }
-    return files;
-  } catch (error) {
-    const { RequestFileTooLargeError } = request.server.multipartErrors;
-    if (error instanceof RequestFileTooLargeError) throw new HttpError(413, TOO_LARGE);
-    throw badField('photo', 'The upload must be a complete multipart form of at most two files');
-  }
+function refuse(error: NodeJS.ErrnoException): never {
+  if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw new HttpError(413, TOO_LARGE);
+  if (error.syscall) throw storageFailure(error);
+  throw badField('photo', 'The upload must be a complete multipart form of at most two files');
 }
 
+/** Uploads wait their turn on disk, so that many at once take no more memory than one. */
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
-  const files = await readFiles(request);
-  const photo = files.get('photo');
+  const { files } = await request.saveRequestFiles({ limits: LIMITS }).catch(refuse);
+  const pathOf = (name: string) => files.find(({ fieldname }) => fieldname === name)?.filepath;
+  const photo = pathOf('photo');
   if (!photo) throw badField('photo', 'The upload needs a file named photo');
-  return { photo, thumbnail: files.get('thumbnail') };
+  return { photo, thumbnail: pathOf('thumbnail') };
 }

@@ -1,4 +1,5 @@
 import { PHOTO_MAX_MEGAPIXELS, PHOTO_MAX_SIDE_PX, THUMBNAIL_MAX_SIDE_PX } from '@lorg/contract';
+import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { badField } from '../http/HttpError.ts';
@@ -28,11 +29,14 @@ async function reencode(field: keyof Upload, bytes: Buffer, maxSide: number): Pr
   const upright = image
     .autoOrient()
     .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true });
-  return oneAtATime(() => upright.jpeg().toBuffer()).catch(refuseAsDamaged);
+  return upright.jpeg().toBuffer().catch(refuseAsDamaged);
 }
 
-export async function reencodeUpload(upload: Upload): Promise<PhotoFiles> {
-  const photo = await reencode('photo', upload.photo, PHOTO_MAX_SIDE_PX);
-  const thumbnail = await reencode('thumbnail', upload.thumbnail ?? photo, THUMBNAIL_MAX_SIDE_PX);
-  return { photo, thumbnail };
+export function reencodeUpload(upload: Upload): Promise<PhotoFiles> {
+  return oneAtATime(async () => {
+    const photo = await reencode('photo', await readFile(upload.photo), PHOTO_MAX_SIDE_PX);
+    const small = upload.thumbnail ? await readFile(upload.thumbnail) : photo;
+    const thumbnail = await reencode('thumbnail', small, THUMBNAIL_MAX_SIDE_PX);
+    return { photo, thumbnail };
+  });
 }

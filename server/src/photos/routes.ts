@@ -26,6 +26,8 @@ async function storeUpload(
   try {
     const files = await reencodeUpload(await readUpload(request));
     await writePhotoFiles(config.PHOTO_DIR, photoKey, files);
+    // The poster may have deleted their account while this upload was under way.
+    await requireSession(db, request);
     return { photoKey, ...photoUrls(config.PUBLIC_URL, photoKey) };
   } catch (error) {
     await discardPhoto(db, photoKey);

@@ -1,3 +1,4 @@
+import { countStatuses } from '@test/support/client.ts';
 import { plainImage, plainJpeg } from '@test/support/images.ts';
 import { signIn } from '@test/support/poster.ts';
 import { setUpServer } from '@test/support/setUpServer.ts';
@@ -88,10 +89,13 @@ test('an upload without a photo says what is missing', async () => {
 });
 
 test('a poster makes 400 uploads a day', async () => {
-  await mary.upload({ photo: await plainJpeg() });
-  await server.sql(`update rate_limits set points = 400 where key like 'uploadsPerPoster%'`);
+  const photo = await plainJpeg();
+  await mary.upload({ photo });
+  await server.sql(`update rate_limits set points = 399 where key like 'uploadsPerPoster%'`);
 
-  expect((await mary.upload({ photo: await plainJpeg() })).status).toBe(429);
+  const replies = [await mary.upload({ photo }), await mary.upload({ photo })];
+
+  expect(countStatuses(replies)).toEqual({ 201: 1, 429: 1 });
 });
 
 test('a volume that cannot be written gives a clear 503', async () => {

@@ -1,6 +1,7 @@
 import { desc, eq, type SQL } from 'drizzle-orm';
 import type { Connection, Database } from '../db/connection.ts';
 import { listings, usedListingIds, type ListingRow } from '../db/tables/listings.ts';
+import { posters } from '../db/tables/posters.ts';
 import { HttpError, notFound } from '../http/HttpError.ts';
 import { LISTING_GONE_MESSAGE } from '../listings/queries.ts';
 import { discardPhoto } from '../photos/queries.ts';
@@ -27,6 +28,11 @@ export async function claimListingId(transaction: Connection, id: string): Promi
   if (!rowCount) return false;
   // A listing that was inserted in SQL never claimed its id.
   return (await transaction.$count(listings, eq(listings.id, id))) === 0;
+}
+
+/** Deleting an account locks the poster and then its photos. The same order avoids a deadlock. */
+export async function holdPoster(transaction: Connection, posterId: string): Promise<void> {
+  await transaction.select().from(posters).where(eq(posters.id, posterId)).for('key share');
 }
 
 export async function lockOwnListing(

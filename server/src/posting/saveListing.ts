@@ -8,7 +8,7 @@ import { charge } from '../http/rateLimits.ts';
 import { claimPhoto, discardPhoto } from '../photos/queries.ts';
 import type { Geocoder } from '../places/geocoder.ts';
 import { requirePlace } from '../places/requirePlace.ts';
-import { lockOwnListing } from './queries.ts';
+import { holdPoster, lockOwnListing } from './queries.ts';
 
 /** The body is still unread, because which dates it may hold depends on the saved listing. */
 interface Submission {
@@ -24,6 +24,7 @@ export async function createListing(
 ): Promise<ListingRow> {
   const fields = listingFieldsSchema().parse(body);
   requirePlace(geocoder, fields);
+  await holdPoster(transaction, posterId);
   await charge(transaction, [['listingsPerPoster', posterId]]);
   if (fields.photoKey) await claimPhoto(transaction, fields.photoKey, posterId);
 

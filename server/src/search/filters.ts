@@ -16,6 +16,7 @@ import {
   type Point,
   type SearchQuery,
 } from '@lorg/contract';
+import { gridSquaresOver } from '../db/tables/gridSquare.ts';
 
 /** What a query asks of a listing. Each value is one SQL parameter, and a missing one asks nothing. */
 export interface Filters extends Partial<Bounds> {
@@ -25,6 +26,8 @@ export interface Filters extends Partial<Bounds> {
   nearLat?: number;
   nearLng?: number;
   radiusKm?: number;
+  /** The squares that cover the area, when it is quicker to look in each of them. */
+  gridSquares?: number[];
   type?: ListingType;
   petType?: PetType;
   county?: County;
@@ -35,9 +38,13 @@ export interface Filters extends Partial<Bounds> {
   cursorId?: string;
 }
 
+const SMALL_VIEW_DEGREES = 0.6;
+
 function inBounds(bounds: Bounds): Filters {
-  if (!crossesDateLine(bounds)) return bounds;
-  return { south: bounds.south, north: bounds.north, gapWest: bounds.east, gapEast: bounds.west };
+  const { west, south, east, north } = bounds;
+  if (crossesDateLine(bounds)) return { south, north, gapWest: east, gapEast: west };
+  const isSmall = Math.max(east - west, north - south) <= SMALL_VIEW_DEGREES;
+  return isSmall ? { ...bounds, gridSquares: gridSquaresOver(bounds) } : bounds;
 }
 
 function afterCursor(cursor: Cursor | undefined): Filters {
@@ -68,6 +75,7 @@ export function mapFilters({ bounds, type, petType, cursor }: CountsQuery): Filt
 export function searchFilters(query: SearchQuery): Filters {
   const { type, petType, county, near, radiusKm, withinDays, cursor } = query;
   const eventFrom = withinDays === undefined ? undefined : addDays(todayInIreland(), -withinDays);
-  const nearby = near && radiusKm ? withinRadius(near, radiusKm) : {};
-  return { type, petType, county, eventFrom, ...nearby, ...afterCursor(cursor) };
+  const nearby = near && radiusKm ? withinRadius(near, radiusKm) : undefined;
+  const gridSquares = nearby && gridSquaresOver(nearby);
+  return { type, petType, county, eventFrom, gridSquares, ...nearby, ...afterCursor(cursor) };
 }

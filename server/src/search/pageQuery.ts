@@ -18,7 +18,7 @@ export interface Page {
   hasMore: boolean;
 }
 
-const NEWEST_FIRST = sql`created_at desc, id desc`;
+export const NEWEST_FIRST = sql`created_at desc, id desc`;
 
 /** One row that holds a page. It reads one listing more, which tells whether another page follows. */
 export function pageQuery(
@@ -28,15 +28,19 @@ export function pageQuery(
   // Written in, because PostgreSQL plans a statement again each time when its limit is a parameter.
   const last = sql`${size}`.inlineParams();
 
-  return db.select({
-    summaries: sql<string>`coalesce(array_to_string((array_agg(summary))[1:${last}], ','), '')`,
-    hasMore: sql<boolean>`count(*) > ${last}`,
-    lastId: sql<string>`(array_agg(id))[${last}]`,
-    lastCreatedAt: sql`(array_agg(created_at))[${last}]`.mapWith(listings.createdAt),
-  }).from(sql`(
-      select id, created_at, ${summaryJson(config.PUBLIC_URL)} as summary
-      from ${listings} where ${condition} order by ${order} limit ${last} + 1
-    ) as found`);
+  const found = sql`select * from ${listings} where ${condition} order by ${order} limit ${last} + 1`;
+  const summary = summaryJson(config.PUBLIC_URL);
+
+  return db
+    .select({
+      summaries: sql<string | null>`string_agg(${summary}, ',') filter (where place <= ${last})`,
+      hasMore: sql<boolean>`count(*) > ${last}`,
+      lastId: sql<string>`min(id::text) filter (where place = ${last})`,
+      lastCreatedAt: sql`min(created_at) filter (where place = ${last})`.mapWith(
+        listings.createdAt,
+      ),
+    })
+    .from(sql`(select *, row_number() over () as place from (${found}) as found) as ${listings}`);
 }
 
 export async function runPageQuery(
@@ -47,5 +51,8 @@ export async function runPageQuery(
     await query.execute({ ...filters }),
   );
   const cursor = hasMore ? encodeCursor({ createdAt: lastCreatedAt, id: lastId }) : null;
-  return { json: `{"listings":[${summaries}],"nextCursor":${JSON.stringify(cursor)}}`, hasMore };
+  return {
+    json: `{"listings":[${summaries ?? ''}],"nextCursor":${JSON.stringify(cursor)}}`,
+    hasMore,
+  };
 }

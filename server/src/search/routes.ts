@@ -9,8 +9,8 @@ import type { FastifyInstance } from 'fastify';
 import type { Services } from '../services.ts';
 import { countListings } from './counts.ts';
 import { mapFilters, searchFilters } from './filters.ts';
-import { readNarrowSearch } from './narrowSearch.ts';
 import { createPageReader } from './pages.ts';
+import { searchByWords } from './wordSearch.ts';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
@@ -31,9 +31,8 @@ export async function searchRoutes(app: FastifyInstance, services: Services): Pr
 
   app.get('/listings/search', async (request, reply) => {
     const query = searchQuerySchema.parse(request.query);
-    const isNarrow = query.q || query.near;
-    const page = isNarrow
-      ? await readNarrowSearch(services, query)
+    const page = query.q
+      ? await searchByWords(services, query)
       : await readSearchPage(searchFilters(query));
     return reply.type(JSON_TYPE).send(page.json);
   });

@@ -9,8 +9,9 @@ const SYNONYMS = [
   ['west highland', 'westie'],
   ['yorkshire', 'yorkie'],
   ['dachshund', 'sausage dog'],
-  ['rabbit', 'bunny'],
+  ['rabbit', 'bunny', 'bunnies'],
   ['budgie', 'budgerigar'],
+  ['derry', 'londonderry'],
 ];
 
 type Phrase = string[];

@@ -1,4 +1,4 @@
-import { wordsOf } from '@lorg/contract';
+import { COUNTIES, wordsOf } from '@lorg/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import { listings } from '../db/tables/listings.ts';
 import { synonymsOf } from './synonyms.ts';
@@ -26,9 +26,17 @@ function wordOrSynonym(word: string, typedWords: string[]): SQL {
   return anyOf([startsWith(word), ...phrases.map(hasStems)]);
 }
 
+/** "And" only joins words, and no listing spells out the "Co." of "Co. Mayo". */
+function isFiller(word: string, next = ''): boolean {
+  const namesCounty =
+    COUNTIES.some((county) => county.toLowerCase() === next) || next === 'londonderry';
+  return word === 'and' || (namesCounty && ['co', 'county'].includes(word));
+}
+
 /** The condition that a listing has every typed word. Text without words asks nothing. */
 export function hasEveryWord(typed: string): SQL | undefined {
-  const words = [...new Set(wordsOf(typed))].filter((word) => word !== 'and');
+  const meant = wordsOf(typed).filter((word, index, all) => !isFiller(word, all[index + 1]));
+  const words = [...new Set(meant)];
   if (words.length === 0) return undefined;
   return sql`${listings.searchWords} @@ ${allOf(words.map((word) => wordOrSynonym(word, words)))}`;
 }

@@ -2,6 +2,7 @@ import { ChoiceField, Hint } from '@/ui';
 import { LISTING_TYPES, PET_TYPES, type Listing } from '@lorg/contract';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { View } from 'react-native';
 import { useDrafts } from './drafts';
 import { PhotoField } from './PhotoField';
 import { SaveButtons } from './SaveButtons';

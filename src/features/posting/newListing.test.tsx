@@ -70,7 +70,7 @@ test('a problem shows beside its field', async () => {
 
   await press('Save');
 
-  expect(await screen.findByText('Enter a phone number like 087 123 4567')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter the full number, like 087 123 4567')).toBeOnTheScreen();
 });
 
 test('the form says what is public', () => {

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import type { PhotoTools, PickOutcome } from '../device';
+import type { PhotoOrigin, PhotoTools, PickOutcome } from '../device';
 
 const JPEG_QUALITY = 0.8;
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'] };

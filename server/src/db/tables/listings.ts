@@ -25,6 +25,7 @@ import {
 import { hasLength, inRange, instant } from './columns.ts';
 import { gridSquare } from './gridSquare.ts';
 import { posters } from './posters.ts';
+import { summaryFields } from './summaryFields.ts';
 
 export const listingType = pgEnum('listing_type', LISTING_TYPES);
 export const petType = pgEnum('pet_type', PET_TYPES);
@@ -71,9 +72,10 @@ export const listings = pgTable(
     status: listingStatus().notNull().default('active'),
     createdAt: instant().defaultNow(),
     updatedAt: instant().defaultNow(),
-    // The database keeps this column, so search also finds what the operator writes in SQL.
+    // The database keeps these two, so they also follow what the operator writes in SQL.
+    summaryFields: text().generatedAlwaysAs(summaryFields),
     searchWords: tsvector().generatedAlwaysAs(
-      sql`listing_words(pet_name, breed, colour, pet_type, town, county, description)`,
+      sql`listing_words(type, pet_name, breed, colour, pet_type, town, county, description)`,
     ),
   },
   (table) => [
@@ -82,10 +84,19 @@ export const listings = pgTable(
       .on(table.createdAt, table.id, table.lat, table.lng, table.type, table.petType, table.county)
       .where(isActive),
     index('listings_newest_in_county')
-      .on(table.county, table.createdAt, table.id, table.petType, table.type, table.lat, table.lng)
+      .on(table.county, table.createdAt, table.id, table.petType, table.type)
       .where(isActive),
     index('listings_near')
-      .on(gridSquare, table.lat, table.lng, table.type, table.petType, table.county)
+      .on(
+        gridSquare,
+        table.createdAt,
+        table.id,
+        table.lat,
+        table.lng,
+        table.type,
+        table.petType,
+        table.county,
+      )
       .where(onlyForQueriesOn(gridSquare)),
     index('listings_matches')
       .on(table.petType, table.type, table.eventDate, table.lat, table.lng, table.id)

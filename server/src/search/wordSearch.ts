@@ -1,15 +1,14 @@
 import { SEARCH_PAGE_SIZE, type SearchQuery } from '@lorg/contract';
-import { and, desc, gte, inArray, min, sql, type SQL } from 'drizzle-orm';
+import { and, desc, gte, min, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
-import { gridSquare, gridSquaresOver } from '../db/tables/gridSquare.ts';
 import { listings } from '../db/tables/listings.ts';
 import type { Services } from '../services.ts';
 import { activeAndMatching } from './conditions.ts';
-import { searchFilters, withinRadius, type Filters } from './filters.ts';
+import { searchFilters, type Filters } from './filters.ts';
 import { pageQuery, runPageQuery, type Page } from './pageQuery.ts';
 import { hasEveryWord } from './words.ts';
 
-const NEWEST_TRIED_FIRST = 20_000;
+const NEWEST_TRIED_FIRST = 5000;
 
 /** The same order as ever, spelt so that no index has it. PostgreSQL then finds first and sorts after. */
 const SORTED_AFTER = sql`created_at desc nulls last, id desc`;
@@ -25,24 +24,19 @@ function isAmongNewest(db: Database, { cursorCreatedAt, cursorId }: Filters): SQ
   return gte(listings.createdAt, db.select({ oldest: min(newest.createdAt) }).from(newest));
 }
 
-function isInNearbySquare({ near, radiusKm }: SearchQuery): SQL | undefined {
-  if (!near || !radiusKm) return undefined;
-  return inArray(gridSquare, gridSquaresOver(withinRadius(near, radiusKm)));
-}
-
 /**
- * A search by words or distance. A common answer fills its page from the newest listings. A rare
- * one would mean reading the whole table that way, so it comes from the word and grid indexes.
+ * Common words fill a page from the newest listings. Rare ones, or common ones that never meet,
+ * would mean reading the whole table that way, so they are looked up in the word index.
  */
-export async function readNarrowSearch(services: Services, query: SearchQuery): Promise<Page> {
+export async function searchByWords(services: Services, query: SearchQuery): Promise<Page> {
   const filters = searchFilters(query);
   const isWanted = and(activeAndMatching(filters), hasEveryWord(query.q ?? ''));
 
-  function read(narrowing: SQL | undefined, order?: SQL): Promise<Page> {
-    const shape = { condition: and(isWanted, narrowing), size: SEARCH_PAGE_SIZE, order };
+  function read(condition: SQL | undefined, order?: SQL): Promise<Page> {
+    const shape = { condition, size: SEARCH_PAGE_SIZE, order };
     return runPageQuery(pageQuery(services, shape), filters);
   }
 
-  const fromNewest = await read(isAmongNewest(services.db, filters));
-  return fromNewest.hasMore ? fromNewest : read(isInNearbySquare(query), SORTED_AFTER);
+  const fromNewest = await read(and(isWanted, isAmongNewest(services.db, filters)));
+  return fromNewest.hasMore ? fromNewest : read(isWanted, SORTED_AFTER);
 }
