@@ -140,8 +140,8 @@ test('a denied permission shows Ireland at zoom 6', async () => {
 });
 
 describe.each([
-  ['denied', 'Lorg is not allowed to use your location', 'app'],
-  ['switchedOff', 'Location is switched off on this phone', 'location'],
+  ['denied', 'Lorg needs location permission', 'app'],
+  ['switchedOff', 'Location is switched off', 'location'],
 ])('with location %s', (access, hint, settingsPage) => {
   beforeEach(() => openMap(access));
 

@@ -5,8 +5,8 @@ import type { PositionProblem } from './locator';
 import { useLocator } from './usePosition';
 
 export const PROBLEM_TEXTS: Record<PositionProblem, string> = {
-  denied: 'Lorg is not allowed to use your location',
-  switchedOff: 'Location is switched off on this phone',
+  denied: 'Lorg needs location permission',
+  switchedOff: 'Location is switched off',
   noFix: 'Could not find your position',
 };
 

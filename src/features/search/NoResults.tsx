@@ -1,7 +1,8 @@
 import { SkeletonRows } from '@/features/listings';
 import { PositionHint, problemOf, usePosition } from '@/features/position';
-import { Notice } from '@/ui';
+import { Button, Notice, Text } from '@/ui';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { needsServer, NO_SERVER_CRITERIA, useCriteriaStore, type Criteria } from './criteria';
 import type { Results } from './useResults';
 
@@ -41,15 +42,17 @@ export function NoResults({
   }
   if (results.lacksPosition && problem) {
     return (
-      <>
+      <View className="gap-3">
+        <Text variant="note" tone="soft">
+          Near me needs your position.
+        </Text>
         <PositionHint problem={problem} />
-        <Notice
-          icon="navigate-outline"
-          title="Near me needs your position"
-          text="Without it, you can still search by county."
-          action={{ label: 'Search anywhere', onPress: () => store.setState({ radiusKm: null }) }}
+        <Button
+          label="Search anywhere"
+          look="quiet"
+          onPress={() => store.setState({ radiusKm: null })}
         />
-      </>
+      </View>
     );
   }
   return <SkeletonRows count={4} />;

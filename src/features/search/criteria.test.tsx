@@ -133,6 +133,6 @@ describe('near me', () => {
 
     await setFilter('Near me', 'Within 2 km');
 
-    expect(await screen.findByText('Location is switched off on this phone')).toBeOnTheScreen();
+    expect(await screen.findByText('Location is switched off')).toBeOnTheScreen();
   });
 });
