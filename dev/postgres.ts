@@ -21,7 +21,7 @@ function explainNoServer(cause: NodeJS.ErrnoException): never {
   );
 }
 
-export async function askServer(query: string, values: string[] = []): Promise<pg.QueryResult> {
+async function askServer(query: string, values: string[] = []): Promise<pg.QueryResult> {
   const client = new pg.Client({
     connectionString: siblingDatabaseUrl('postgres'),
     connectionTimeoutMillis: 5000,

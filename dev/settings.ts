@@ -5,8 +5,6 @@ interface LocalParts {
   smtpUrl: string;
 }
 
-export const OPERATOR_EMAIL = 'operator@lorg.test';
-
 /** The server's settings for a run on this computer. */
 export function localSettings(parts: LocalParts): Record<string, string> {
   return {
@@ -16,7 +14,7 @@ export function localSettings(parts: LocalParts): Record<string, string> {
     PHOTO_DIR: parts.photoFolder,
     SMTP_URL: parts.smtpUrl,
     MAIL_FROM: 'Lorg <no-reply@lorg.test>',
-    FEEDBACK_TO: OPERATOR_EMAIL,
+    FEEDBACK_TO: 'operator@lorg.test',
     LOGIN_CODE_SECRET: 'a secret for this computer alone',
     TRUST_PROXY: '0',
   };

@@ -22,5 +22,4 @@ export const feedbackSchema = feedbackFormSchema.extend({
 });
 
 export type ContactMessage = z.infer<typeof contactMessageSchema>;
-export type FeedbackForm = z.infer<typeof feedbackFormSchema>;
 export type Feedback = z.infer<typeof feedbackSchema>;

@@ -6,7 +6,7 @@ const MOST_DECIMALS = 20;
 const NO_FILTER = ['', 'both', 'any'];
 
 /** A repeated key reaches us as an array, which is the only way for it not to be a string. */
-export function parameter(name: string) {
+function parameter(name: string) {
   return z
     .string({
       error: ({ input }) => `${name} ${input === undefined ? 'is required' : 'must be given once'}`,

@@ -72,6 +72,5 @@ export function listingChangesSchema(savedDate: Day) {
 /** The app names each thing that it sends, so that a repeat of the request makes nothing new. */
 export const chosenIdSchema = jsonBody({ id: uuidField('id').nullish() });
 
-export type ListingFieldsInput = z.input<ReturnType<typeof listingFieldsSchema>>;
 export type ListingFields = z.output<ReturnType<typeof listingFieldsSchema>>;
 export type ListingChanges = z.output<ReturnType<typeof listingChangesSchema>>;

@@ -79,5 +79,4 @@ export const placeQuerySchema = z.object({ lat: latitude('lat'), lng: longitude(
 export const listingPathSchema = z.object({ id: uuidField('id') });
 
 export type CountsQuery = z.infer<typeof countsQuerySchema>;
-export type MapQuery = z.infer<typeof mapQuerySchema>;
 export type SearchQuery = z.infer<typeof searchQuerySchema>;

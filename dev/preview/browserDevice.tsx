@@ -1,5 +1,5 @@
 import { readSettings } from '@/config/settings';
-import type { DateFieldProps, Device, TextStore } from '@/native';
+import type { DayPickerProps, Device, TextStore } from '@/native';
 import { AxiosError, create } from 'axios';
 import type { ReactNode } from 'react';
 import { browserPhotos } from './browserPhotos';
@@ -29,7 +29,7 @@ function storeNamed(name: string): TextStore {
   };
 }
 
-function DateField({ label, value, earliest, latest, onChange }: DateFieldProps): ReactNode {
+function DayPicker({ label, value, earliest, latest, onChange }: DayPickerProps): ReactNode {
   return (
     <input
       type="date"
@@ -58,7 +58,7 @@ export const browserDevice: Device = {
   cache: storeNamed('cache'),
   secrets: storeNamed('secrets'),
   photos: browserPhotos,
-  DateField,
+  DayPicker,
   dialler: {
     hasTelephony: async () => true,
     call: (number) => pretendToOpen(`Dialler: ${number}`),

@@ -3,7 +3,7 @@ import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { toApiError } from './ApiError';
+import { toCallFailure } from './CallFailure';
 import { persistenceIn, SEEN_KEY } from './offlineCache';
 
 type FailureListener = (error: unknown, retry: () => void) => void;
@@ -22,7 +22,7 @@ function createQueryClient(onReadFailure: FailureListener): QueryClient {
     defaultOptions: {
       // On a weak signal a connection often drops once. Any other failure is shown at once.
       queries: {
-        retry: (failures, error) => failures === 0 && toApiError(error).kind === 'unreachable',
+        retry: (failures, error) => failures === 0 && toCallFailure(error).kind === 'unreachable',
       },
       // By default, a write made offline would wait and then go unasked on reconnecting.
       mutations: { networkMode: 'always', retry: false },

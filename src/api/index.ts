@@ -1,4 +1,4 @@
-export { isAboutField, isGone, toApiError } from './ApiError';
+export { isAboutField, isGone, toCallFailure } from './CallFailure';
 export { DataProvider } from './DataProvider';
 export * from './filters';
 export { KEYS } from './keys';

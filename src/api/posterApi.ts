@@ -1,8 +1,8 @@
 import type { Device } from '@/native';
 import type { Listing, ListingChanges, ListingFields, UploadedPhoto } from '@lorg/contract';
 import type { AxiosRequestConfig } from 'axios';
-import { isGone, toApiError } from './ApiError';
-import { call } from './call';
+import { isGone, toCallFailure } from './CallFailure';
+import { callServer } from './callServer';
 import { listingPath } from './publicApi';
 
 /** A photo can take over half a minute on one bar, and Android times the whole upload. */
@@ -30,14 +30,14 @@ export function createPosterApi(device: Device, token: string, onSignedOut: () =
     request: AxiosRequestConfig = {},
   ): Promise<Reply> {
     try {
-      return await call(device, {
+      return await callServer(device, {
         method,
         url,
         headers: { Authorization: `Bearer ${token}` },
         ...request,
       });
     } catch (error) {
-      if (toApiError(error).kind === 'signedOut') onSignedOut();
+      if (toCallFailure(error).kind === 'signedOut') onSignedOut();
       throw error;
     }
   }

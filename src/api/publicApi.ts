@@ -12,7 +12,7 @@ import type {
   Point,
   Session,
 } from '@lorg/contract';
-import { call } from './call';
+import { callServer } from './callServer';
 import type { MapRequest, SearchRequest } from './filters';
 
 type Paged<Request> = Request & { cursor?: string | null };
@@ -41,11 +41,11 @@ function mapParameters({ bounds, ...rest }: Paged<MapRequest>): object {
 
 function createPublicApi(device: Device): PublicApi {
   function get<Reply>(url: string, signal: AbortSignal, params?: object): Promise<Reply> {
-    return call(device, { url, signal, params });
+    return callServer(device, { url, signal, params });
   }
 
   function post<Reply>(url: string, data: object): Promise<Reply> {
-    return call(device, { method: 'POST', url, data });
+    return callServer(device, { method: 'POST', url, data });
   }
 
   return {

@@ -15,7 +15,7 @@ export interface Device {
   cache: TextStore;
   secrets: TextStore;
   photos: PhotoTools;
-  DateField: ComponentType<DateFieldProps>;
+  DayPicker: ComponentType<DayPickerProps>;
   dialler: Dialler;
   share: (message: string) => Promise<void>;
   openSettings: (page: SettingsPage) => Promise<void>;
@@ -92,7 +92,7 @@ export interface PhotoTools {
   appendToForm(form: FormData, name: string, uri: string): Promise<void>;
 }
 
-export interface DateFieldProps {
+export interface DayPickerProps {
   label: string;
   value: Day;
   earliest: Day;

@@ -1,7 +1,7 @@
 import { describeWait, RATE_LIMITS } from '@lorg/contract';
 import { randomUUID } from 'node:crypto';
 
-export const PUBLIC_URL = 'https://lorg.test';
+const PUBLIC_URL = 'https://lorg.test';
 
 export function emptyStore() {
   return {

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-export const RELEASE_SETTINGS = {
+const RELEASE_SETTINGS = {
   NODE_ENV: 'production',
   EXPO_PUBLIC_API_URL: 'https://api.lorg.test',
   EXPO_PUBLIC_STORE_URL: 'https://lorg.test/app',

@@ -1,9 +1,9 @@
-import { isAboutField, isGone, toApiError } from '@/api';
+import { isAboutField, isGone, toCallFailure } from '@/api';
 import { showToast } from '@/ui';
 
 /** The one path for a failed call. Retry is offered only where trying again could help. */
 export function announceFailure(error: unknown, retry: () => void): void {
-  const { message, isWorthRetrying } = toApiError(error);
+  const { message, isWorthRetrying } = toCallFailure(error);
   showToast(message, isWorthRetrying ? { label: 'Retry', onPress: retry } : undefined);
 }
 

@@ -1,4 +1,4 @@
-export { announceFailure, announceReadFailure } from './announceFailure';
+export { announceReadFailure } from './announceFailure';
 export { LoadFailure } from './LoadFailure';
 export { OfflineNote } from './OfflineNote';
 export { NEEDS_CONNECTION, OnlineButton } from './OnlineButton';

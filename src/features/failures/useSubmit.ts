@@ -1,4 +1,4 @@
-import { toApiError } from '@/api';
+import { toCallFailure } from '@/api';
 import { showToast } from '@/ui';
 import type { FieldErrors, FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -20,7 +20,7 @@ export function useSubmit<Input extends FieldValues, Output>(
     try {
       await send(values);
     } catch (error) {
-      for (const [name, message] of Object.entries(toApiError(error).fields)) {
+      for (const [name, message] of Object.entries(toCallFailure(error).fields)) {
         form.setError(name as Path<Input>, { message });
       }
       throw error;

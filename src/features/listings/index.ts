@@ -6,4 +6,4 @@ export { SkeletonRows } from './SkeletonRows';
 export { SummaryList } from './SummaryList';
 export { SummaryRow } from './SummaryRow';
 export { useKnownSummary, useOpenListing } from './useOpenListing';
-export { describeDistance, describeHowLongAgo, describeLooks, titleOf } from './wording';
+export { describeDistance, describeHowLongAgo, titleOf } from './wording';

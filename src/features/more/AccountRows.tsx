@@ -2,9 +2,9 @@ import { KEYS } from '@/api';
 import { useWrite } from '@/features/failures';
 import { reflectDeleted, useDraftStore } from '@/features/posting';
 import { usePosterApi, useSessionStore } from '@/features/sign-in';
-import { ConfirmSheet, RowCard, showToast } from '@/ui';
+import { RowCard, showToast, useConfirmation } from '@/ui';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { MenuRow } from './MenuRow';
 
 export function AccountRows(): ReactNode {
@@ -12,7 +12,6 @@ export function AccountRows(): ReactNode {
   const queryClient = useQueryClient();
   const sessionStore = useSessionStore();
   const draftStore = useDraftStore();
-  const [isAsking, setIsAsking] = useState(false);
 
   function clearFromPhone(): void {
     sessionStore.setState({ session: null });
@@ -38,6 +37,12 @@ export function AccountRows(): ReactNode {
     showToast('Your account is deleted');
   });
 
+  const confirmation = useConfirmation({
+    question: 'Delete your account?',
+    consequence: 'Your listings, photos and messages go with it. This cannot be undone.',
+    action: { label: 'Delete my account', look: 'danger', onPress: deleteAccount.onPress },
+  });
+
   return (
     <>
       <RowCard>
@@ -48,17 +53,10 @@ export function AccountRows(): ReactNode {
           tone="lost"
           needsConnection
           isBusy={deleteAccount.isBusy}
-          onPress={() => setIsAsking(true)}
+          onPress={confirmation.ask}
         />
       </RowCard>
-      {isAsking && (
-        <ConfirmSheet
-          question="Delete your account?"
-          consequence="Your listings, photos and messages go with it. This cannot be undone."
-          action={{ label: 'Delete my account', look: 'danger', onPress: deleteAccount.onPress }}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
+      {confirmation.sheet}
     </>
   );
 }

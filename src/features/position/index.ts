@@ -1,3 +1,3 @@
-export { problemOf, type Position, type PositionProblem } from './locator';
+export { problemOf, type Position } from './locator';
 export { PROBLEM_TEXTS, PositionHint } from './PositionHint';
 export { useLocator, usePosition } from './usePosition';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useEditorForm } from './formValues';
 
 export function EventDateField(): ReactNode {
-  const { DateField } = useDevice();
+  const { DayPicker } = useDevice();
   const { control } = useEditorForm();
   const { field, fieldState } = useController({ control, name: 'eventDate' });
   const label = `Date ${useWatch({ control, name: 'type' }) ?? 'lost or found'}`;
@@ -17,7 +17,7 @@ export function EventDateField(): ReactNode {
   return (
     <FieldFrame label={label} error={fieldState.error?.message}>
       <View className={`${FIELD_BOX} border-line-strong`}>
-        <DateField
+        <DayPicker
           label={label}
           value={field.value}
           earliest={earliest}

@@ -1,9 +1,9 @@
 import { OnlineButton, useWrite } from '@/features/failures';
 import { usePosterApi } from '@/features/sign-in';
 import { useLeaveScreen } from '@/lib/goBack';
-import { ConfirmSheet, showToast } from '@/ui';
+import { showToast, useConfirmation } from '@/ui';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useDrafts } from './drafts';
 import { reflectDeleted, reflectSaved } from './ownListings';
 
@@ -11,12 +11,18 @@ export function ReuniteButton({ id }: { id: string }): ReactNode {
   const api = usePosterApi();
   const queryClient = useQueryClient();
   const leave = useLeaveScreen();
-  const [isAsking, setIsAsking] = useState(false);
 
   const reunite = useWrite(async () => {
     reflectSaved(queryClient, await api.changeListing(id, { status: 'reunited' }));
     showToast('Marked as reunited. Great news!');
     leave();
+  });
+
+  const confirmation = useConfirmation({
+    question: 'Is this pet home?',
+    consequence:
+      'The listing leaves the map and search for good. Its link will show that the pet is reunited.',
+    action: { label: 'Yes, reunited', onPress: reunite.onPress },
   });
 
   return (
@@ -26,16 +32,9 @@ export function ReuniteButton({ id }: { id: string }): ReactNode {
         icon="heart-outline"
         look="tinted"
         isBusy={reunite.isBusy}
-        onPress={() => setIsAsking(true)}
+        onPress={confirmation.ask}
       />
-      {isAsking && (
-        <ConfirmSheet
-          question="Is this pet home?"
-          consequence="The listing leaves the map and search for good. Its link will show that the pet is reunited."
-          action={{ label: 'Yes, reunited', onPress: reunite.onPress }}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
+      {confirmation.sheet}
     </>
   );
 }
@@ -45,7 +44,6 @@ export function DeleteButton({ id }: { id: string }): ReactNode {
   const queryClient = useQueryClient();
   const drafts = useDrafts();
   const leave = useLeaveScreen();
-  const [isAsking, setIsAsking] = useState(false);
 
   const remove = useWrite(async () => {
     await api.deleteListing(id);
@@ -55,22 +53,21 @@ export function DeleteButton({ id }: { id: string }): ReactNode {
     showToast('Listing deleted');
   });
 
+  const confirmation = useConfirmation({
+    question: 'Delete this listing?',
+    consequence: 'Its photo and its link go too. This cannot be undone.',
+    action: { label: 'Delete listing', look: 'danger', onPress: remove.onPress },
+  });
+
   return (
     <>
       <OnlineButton
         label="Delete"
         look="quietDanger"
         isBusy={remove.isBusy}
-        onPress={() => setIsAsking(true)}
+        onPress={confirmation.ask}
       />
-      {isAsking && (
-        <ConfirmSheet
-          question="Delete this listing?"
-          consequence="Its photo and its link go too. This cannot be undone."
-          action={{ label: 'Delete listing', look: 'danger', onPress: remove.onPress }}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
+      {confirmation.sheet}
     </>
   );
 }

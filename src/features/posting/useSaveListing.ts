@@ -1,4 +1,4 @@
-import { isAboutField, toApiError } from '@/api';
+import { isAboutField, toCallFailure } from '@/api';
 import { useSubmit, type Write } from '@/features/failures';
 import { usePosterApi } from '@/features/sign-in';
 import { useLeaveScreen } from '@/lib/goBack';
@@ -73,6 +73,6 @@ export function useSaveListing(form: EditorForm, { id, isNew, isAbroad }: Target
   return {
     save,
     saveWithoutPhoto,
-    uploadProblem: upload.error && `${UPLOAD_FAILED} ${toApiError(upload.error).message}`,
+    uploadProblem: upload.error && `${UPLOAD_FAILED} ${toCallFailure(upload.error).message}`,
   };
 }

@@ -2,7 +2,7 @@ import { readSettings } from '@/config/settings';
 import axios from 'axios';
 import type { Device } from '../device';
 import { watchConnection } from './connection';
-import { DateField } from './DateField';
+import { DayPicker } from './DayPicker';
 import { dialler } from './dialler';
 import { Canvas } from './map/Canvas';
 import { Bubble, Pin } from './map/markers';
@@ -23,7 +23,7 @@ export function createPhone(): Device {
     cache: openStore('cache'),
     secrets,
     photos,
-    DateField,
+    DayPicker,
     dialler,
     share,
     openSettings,

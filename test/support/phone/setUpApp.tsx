@@ -31,6 +31,7 @@ export function setUpApp() {
       await screen.findAllByRole('button');
     },
     async restart(path?) {
+      await app.leave();
       screen.unmount();
       hideToast();
       await app.launch(path);

@@ -1,4 +1,4 @@
-import { DateField } from '@/native/phone/DateField';
+import { DayPicker } from '@/native/phone/DayPicker';
 import { dialler } from '@/native/phone/dialler';
 import { Canvas } from '@/native/phone/map/Canvas';
 import { Bubble, Pin } from '@/native/phone/map/markers';
@@ -34,7 +34,7 @@ export function createTestPhone(apiUrl) {
       saveAsJpeg: jest.fn(async (_uri, size) => `file:///${Object.values(size)}.jpg`),
       appendToForm: async (form, name, uri) => form.append(name, uri),
     },
-    DateField,
+    DayPicker,
     dialler: { ...dialler, hasTelephony: jest.fn(async () => true) },
     share: jest.fn(),
     openSettings: jest.fn(),

@@ -2,7 +2,7 @@ import { formatDay, type Day } from '@lorg/contract';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { Platform, Pressable, Text, View } from 'react-native';
-import type { DateFieldProps } from '../device';
+import type { DayPickerProps } from '../device';
 
 /** The pickers work in the phone's time zone, where `toISOString` could give the day before. */
 function toDay(date: Date): Day {
@@ -10,7 +10,7 @@ function toDay(date: Date): Day {
   return parts.map((part) => String(part).padStart(2, '0')).join('-');
 }
 
-export function DateField({ label, value, earliest, latest, onChange }: DateFieldProps): ReactNode {
+export function DayPicker({ label, value, earliest, latest, onChange }: DayPickerProps): ReactNode {
   const picker = {
     value: new Date(`${value}T12:00:00`),
     minimumDate: new Date(`${earliest}T00:00:00`),

@@ -1,7 +1,7 @@
 import AndroidDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { DateField } from './DateField';
+import { DayPicker } from './DayPicker';
 
 const RANGE = { value: '2026-07-20', earliest: '2025-07-20', latest: '2026-07-20' };
 
@@ -16,7 +16,7 @@ function pickOnAndroid(timestamp) {
 
 test('a day picked at 00:30 in summer stays that day', async () => {
   const onChange = jest.fn();
-  render(<DateField label="Date lost" {...RANGE} onChange={onChange} />);
+  render(<DayPicker label="Date lost" {...RANGE} onChange={onChange} />);
 
   const pick = Platform.select({ ios: pickOnIos, android: pickOnAndroid });
   pick(Date.parse('2026-07-15T00:30:00+01:00'));
@@ -26,9 +26,9 @@ test('a day picked at 00:30 in summer stays that day', async () => {
 
 test('a new callback does not open the dialog', () => {
   AndroidDialog.open.mockClear();
-  render(<DateField label="Date lost" {...RANGE} onChange={() => {}} />);
+  render(<DayPicker label="Date lost" {...RANGE} onChange={() => {}} />);
 
-  screen.rerender(<DateField label="Date lost" {...RANGE} onChange={() => {}} />);
+  screen.rerender(<DayPicker label="Date lost" {...RANGE} onChange={() => {}} />);
 
   expect(AndroidDialog.open).not.toHaveBeenCalled();
 });

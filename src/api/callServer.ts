@@ -1,10 +1,10 @@
 import type { Device } from '@/native';
 import type { AxiosRequestConfig } from 'axios';
-import { toApiError } from './ApiError';
+import { toCallFailure } from './CallFailure';
 
 const TIMEOUT_MS = 15_000;
 
-export async function call<Reply>(
+export async function callServer<Reply>(
   { http, settings }: Device,
   request: AxiosRequestConfig,
 ): Promise<Reply> {
@@ -16,6 +16,6 @@ export async function call<Reply>(
     });
     return response.data;
   } catch (error) {
-    throw toApiError(error);
+    throw toCallFailure(error);
   }
 }

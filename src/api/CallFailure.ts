@@ -7,7 +7,7 @@ const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 const UNEXPLAINED = 'Something went wrong on our side';
 
 /** Every failed call becomes one of these. Its message is fit to show. */
-export class ApiError extends Error {
+class CallFailure extends Error {
   constructor(
     readonly kind: FailureKind,
     message: string,
@@ -26,34 +26,34 @@ function fromReply({
   status,
   headers,
   data,
-}: AxiosResponse<{ error?: ErrorDetail } | null>): ApiError {
+}: AxiosResponse<{ error?: ErrorDetail } | null>): CallFailure {
   const { message = UNEXPLAINED, fields } = data?.error ?? {};
   const waitSeconds = Number(headers['retry-after']);
 
-  if (status >= 500) return new ApiError('server', message);
-  if (status === 401) return new ApiError('signedOut', message);
-  if (status === 404) return new ApiError('gone', message);
+  if (status >= 500) return new CallFailure('server', message);
+  if (status === 401) return new CallFailure('signedOut', message);
+  if (status === 404) return new CallFailure('gone', message);
   if (status === 429 && waitSeconds > 0) {
-    return new ApiError('refused', `Too many tries. Try again in ${describeWait(waitSeconds)}.`);
+    return new CallFailure('refused', `Too many tries. Try again in ${describeWait(waitSeconds)}.`);
   }
-  return new ApiError('refused', message, fields);
+  return new CallFailure('refused', message, fields);
 }
 
-export function toApiError(error: unknown): ApiError {
-  if (error instanceof ApiError) return error;
-  if (!isAxiosError(error)) return new ApiError('server', UNEXPLAINED);
+export function toCallFailure(error: unknown): CallFailure {
+  if (error instanceof CallFailure) return error;
+  if (!isAxiosError(error)) return new CallFailure('server', UNEXPLAINED);
   if (error.response?.status) return fromReply(error.response);
   if (TIMEOUT_CODES.includes(error.code ?? '')) {
-    return new ApiError('timeout', 'That took too long');
+    return new CallFailure('timeout', 'That took too long');
   }
-  return new ApiError('unreachable', 'Could not reach Lorg');
+  return new CallFailure('unreachable', 'Could not reach Lorg');
 }
 
 export function isAboutField(error: unknown, field: string): boolean {
-  return error instanceof ApiError && field in error.fields;
+  return error instanceof CallFailure && field in error.fields;
 }
 
 /** A link whose id was cut short names no listing either. */
 export function isGone(error: unknown): boolean {
-  return (error instanceof ApiError && error.kind === 'gone') || isAboutField(error, 'id');
+  return (error instanceof CallFailure && error.kind === 'gone') || isAboutField(error, 'id');
 }
