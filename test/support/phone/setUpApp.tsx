@@ -22,6 +22,7 @@ export function setUpApp() {
   const app = {
     async launch(path = '/') {
       playAppState = takeOverAppState();
+      focusManager.setFocused(true);
       // A copy of the phone has the same storage but none of the app's memory, as after a restart.
       render(
         <DeviceContext value={{ ...app.phone }}>
@@ -56,7 +57,6 @@ export function setUpApp() {
     app.api = await startFakeApi();
     app.phone = createTestPhone(app.api.url);
     hideToast();
-    focusManager.setFocused(true);
   });
   afterEach(async () => {
     await app.leave();
