@@ -1,5 +1,7 @@
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 
+const SLOW_MS = 250;
+
 interface Failure {
   kind: string;
   code?: unknown;
@@ -24,11 +26,16 @@ export const DISCREET_SERIALIZERS: Record<string, (value: unknown) => unknown> =
   err: describeFailure,
 };
 
-/** One line a request, with its route but not its URL or sender: bounds show where someone lives. */
+/** Names a request by its route, never its URL or sender: bounds show where someone lives. */
 export class RouteLog extends LogController {
   override incomingRequest(): void {}
 
   override requestCompleted(_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+    // Every pan of every map is a read, and a line for each would bury the rest.
+    const isRoutineRead =
+      request.method === 'GET' && reply.statusCode < 400 && reply.elapsedTime < SLOW_MS;
+    if (isRoutineRead) return;
+
     request.log.info({
       method: request.method,
       route: request.routeOptions.url,
