@@ -4,6 +4,7 @@ import { buildApp, type LoggerOptions } from './app.ts';
 import type { Config } from './config.ts';
 import { openDatabase } from './db/connection.ts';
 import { migrateDatabase } from './db/migrate.ts';
+import { openPagesDatabase } from './db/pagesConnection.ts';
 import { runJobs } from './jobs/worker.ts';
 import { createMailer } from './mail/mailer.ts';
 import { loadGeocoder } from './places/geocoder.ts';
@@ -17,14 +18,15 @@ export async function createServer(
   await migrateDatabase(config.DATABASE_URL);
 
   const db = openDatabase(config.DATABASE_URL);
-  const services = { db, mailer: createMailer(config), geocoder: loadGeocoder(), config };
+  const pagesDb = openPagesDatabase(config.DATABASE_URL);
+  const services = { db, pagesDb, mailer: createMailer(config), geocoder: loadGeocoder(), config };
   const app = buildApp(services, logger);
   const closing = new AbortController();
   const jobsEnded = runJobs(services, app.log, closing.signal);
   app.addHook('onClose', async () => {
     closing.abort();
     await jobsEnded;
-    await db.$client.end();
+    await Promise.all([db.$client.end(), pagesDb.$client.end()]);
   });
   return app;
 }

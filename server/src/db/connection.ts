@@ -1,25 +1,18 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { isDatabaseOutage, NoConnectionError } from './errors.ts';
+import {
+  CONNECT_TIMEOUT_MS,
+  DRIZZLE_OPTIONS,
+  SILENCE_TIMEOUT_MS,
+  STATEMENT_TIMEOUT_MS,
+} from './options.ts';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Connection = NodePgDatabase & { $client: pg.PoolClient };
 export type Queryable = Database | Connection;
 
-const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
-
-/** These run out before the app's own 15 s, so that the app hears why. */
-const CONNECT_TIMEOUT_MS = 4000;
-const STATEMENT_TIMEOUT_MS = 8000;
-const SILENCE_TIMEOUT_MS = 10_000;
-
 export const NO_TIME_LIMIT = { statement_timeout: 0, query_timeout: 0 };
-
-/** SQLSTATE classes: a broken connection, no resources left, a shutdown or cancellation. */
-const OUTAGE_CODES = /^(08|53|57)/;
-const FOREIGN_KEY_VIOLATION = '23503';
-
-class NoConnectionError extends Error {}
 
 /** pg drops a broken connection and rejects its query. Unheard, the event would end the process. */
 function ignoreBrokenConnection(): void {}
@@ -55,18 +48,4 @@ export async function inTransaction<Result>(
     client.release(isDatabaseOutage(error));
     throw error;
   }
-}
-
-/** Tells a database that is away from one that refused our query. */
-export function isDatabaseOutage(error: unknown): boolean {
-  if (error instanceof NoConnectionError) return true;
-  if (!(error instanceof DrizzleQueryError)) return false;
-  if (!(error.cause instanceof pg.DatabaseError)) return true;
-  return OUTAGE_CODES.test(error.cause.code ?? '');
-}
-
-/** A write found that its listing or poster had been deleted a moment before. */
-export function lostItsParentRow(error: unknown): boolean {
-  if (!(error instanceof DrizzleQueryError)) return false;
-  return error.cause instanceof pg.DatabaseError && error.cause.code === FOREIGN_KEY_VIOLATION;
 }

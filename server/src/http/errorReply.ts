@@ -1,7 +1,7 @@
 import { describeBadInput } from '@lorg/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
-import { isDatabaseOutage, lostItsParentRow } from '../db/connection.ts';
+import { isDatabaseOutage, lostItsParentRow } from '../db/errors.ts';
 import { HttpError, notFound } from './HttpError.ts';
 
 function toHttpError(error: FastifyError): HttpError {

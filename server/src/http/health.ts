@@ -3,9 +3,11 @@ import type { FastifyInstance } from 'fastify';
 import type { Services } from '../services.ts';
 import { HttpError } from './HttpError.ts';
 
-export async function healthRoutes(app: FastifyInstance, { db }: Services): Promise<void> {
+const PING = sql`select 1`;
+
+export async function healthRoutes(app: FastifyInstance, { db, pagesDb }: Services): Promise<void> {
   app.get('/health', async () => {
-    await db.execute(sql`select 1`).catch((cause: unknown) => {
+    await Promise.all([db.execute(PING), pagesDb.execute(PING)]).catch((cause: unknown) => {
       throw new HttpError(
         503,
         { code: 'unavailable', message: 'The database is not answering' },

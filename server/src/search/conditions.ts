@@ -1,10 +1,25 @@
 import { EARTH_RADIUS_KM } from '@lorg/contract';
-import { and, between, eq, gte, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  gte,
+  lte,
+  sql,
+  type Param,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { isActive, listings } from '../db/tables/listings.ts';
 import type { Filters } from './filters.ts';
 
 function value(name: keyof Filters): Placeholder {
   return sql.placeholder(name);
+}
+
+/** Drizzle turns a placeholder's Date into text only when it is told the column. */
+function instant(name: keyof Filters): Param {
+  return sql.param(value(name), listings.createdAt);
 }
 
 /** The haversine distance, as in the contract's `distanceKm`. */
@@ -23,11 +38,11 @@ const CONDITIONS = {
   type: eq(listings.type, value('type')),
   petType: eq(listings.petType, value('petType')),
   county: eq(listings.county, value('county')),
-  postedFrom: gte(listings.createdAt, value('postedFrom')),
+  postedFrom: gte(listings.createdAt, instant('postedFrom')),
   eventFrom: gte(listings.eventDate, value('eventFrom')),
   eventTo: lte(listings.eventDate, value('eventTo')),
   cursorId: sql`(${listings.createdAt}, ${listings.id})
-    < (${value('cursorCreatedAt')}, ${value('cursorId')})`,
+    < (${instant('cursorCreatedAt')}, ${value('cursorId')})`,
 };
 
 type ConditionName = keyof typeof CONDITIONS;

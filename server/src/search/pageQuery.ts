@@ -1,9 +1,10 @@
 import { encodeCursor } from '@lorg/contract';
 import { sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../db/connection.ts';
 import { onlyRow } from '../db/onlyRow.ts';
+import type { PagesDatabase } from '../db/pagesConnection.ts';
 import { listings } from '../db/tables/listings.ts';
 import { summaryJson } from '../listings/summary.ts';
-import type { Services } from '../services.ts';
 import type { Filters } from './filters.ts';
 
 interface PageShape {
@@ -22,14 +23,15 @@ export const NEWEST_FIRST = sql`created_at desc, id desc`;
 
 /** One row that holds a page. It reads one listing more, which tells whether another page follows. */
 export function pageQuery(
-  { db, config }: Services,
+  db: Database | PagesDatabase,
+  publicUrl: string,
   { condition, size, order = NEWEST_FIRST }: PageShape,
 ) {
   // Written in, because PostgreSQL plans a statement again each time when its limit is a parameter.
   const last = sql`${size}`.inlineParams();
 
   const found = sql`select * from ${listings} where ${condition} order by ${order} limit ${last} + 1`;
-  const summary = summaryJson(config.PUBLIC_URL);
+  const summary = summaryJson(publicUrl);
 
   return db
     .select({

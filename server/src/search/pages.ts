@@ -22,12 +22,12 @@ function isAmongNewestOfSquares(filters: Filters, count: number): SQL {
 }
 
 /** For pages of the usual size, each combination of filters is built and prepared only once. */
-export function createPageReader(services: Services, usualSize: number): PageReader {
+export function createPageReader({ pagesDb, config }: Services, usualSize: number): PageReader {
   function build(filters: Filters, size: number): ReturnType<typeof pageQuery> {
     const condition = filters.gridSquares
       ? isAmongNewestOfSquares(filters, size + 1)
       : activeAndMatching(filters);
-    return pageQuery(services, { condition, size });
+    return pageQuery(pagesDb, config.PUBLIC_URL, { condition, size });
   }
 
   const prepare = memoize((filters: Filters) => build(filters, usualSize).prepare(randomUUID()), {

@@ -28,15 +28,15 @@ function isAmongNewest(db: Database, { cursorCreatedAt, cursorId }: Filters): SQ
  * Common words fill a page from the newest listings. Rare ones, or common ones that never meet,
  * would mean reading the whole table that way, so they are looked up in the word index.
  */
-export async function searchByWords(services: Services, query: SearchQuery): Promise<Page> {
+export async function searchByWords({ db, config }: Services, query: SearchQuery): Promise<Page> {
   const filters = searchFilters(query);
   const isWanted = and(activeAndMatching(filters), hasEveryWord(query.q ?? ''));
 
   function read(condition: SQL | undefined, order?: SQL): Promise<Page> {
     const shape = { condition, size: SEARCH_PAGE_SIZE, order };
-    return runPageQuery(pageQuery(services, shape), filters);
+    return runPageQuery(pageQuery(db, config.PUBLIC_URL, shape), filters);
   }
 
-  const fromNewest = await read(and(isWanted, isAmongNewest(services.db, filters)));
+  const fromNewest = await read(and(isWanted, isAmongNewest(db, filters)));
   return fromNewest.hasMore ? fromNewest : read(isWanted, SORTED_AFTER);
 }
