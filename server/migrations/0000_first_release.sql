@@ -127,9 +127,10 @@ ALTER TABLE "listings" ADD CONSTRAINT "listings_owner_id_posters_id_fk" FOREIGN 
 ALTER TABLE "contact_messages" ADD CONSTRAINT "contact_messages_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loose_photos" ADD CONSTRAINT "loose_photos_owner_id_posters_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."posters"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_poster_id_posters_id_fk" FOREIGN KEY ("poster_id") REFERENCES "public"."posters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "listings_newest" ON "listings" USING btree ("created_at","id","lat","lng","type","pet_type","county") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "listings_newest_in_county" ON "listings" USING btree ("county","created_at","id","pet_type","type") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "listings_near" ON "listings" USING btree ((floor(lat * 10) * 1000 + floor(lng * 10)),"created_at","id","lat","lng","type","pet_type","county") WHERE status = 'active' and (floor(lat * 10) * 1000 + floor(lng * 10)) is not null;--> statement-breakpoint
+CREATE INDEX "listings_newest" ON "listings" USING btree ("created_at","id","lat","lng","type","pet_type","event_date","county") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_newest_in_county" ON "listings" USING btree ("county","created_at","id","type","pet_type","event_date") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listings_near" ON "listings" USING btree ((floor(lat * 10) * 1000 + floor(lng * 10)),"created_at","id","lat","lng","type","pet_type","event_date") WHERE status = 'active' and (floor(lat * 10) * 1000 + floor(lng * 10)) is not null;--> statement-breakpoint
+CREATE INDEX "listings_near_in_county" ON "listings" USING btree ("county",(floor(lat * 10) * 1000 + floor(lng * 10)),"created_at","id","lat","lng","type","pet_type","event_date") WHERE status = 'active' and (floor(lat * 10) * 1000 + floor(lng * 10)) is not null;--> statement-breakpoint
 CREATE INDEX "listings_matches" ON "listings" USING btree ("pet_type","type","event_date","lat","lng","id") WHERE status = 'active' and "listings"."event_date" is not null;--> statement-breakpoint
 CREATE INDEX "listings_words" ON "listings" USING gin ("search_words") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listings_owner" ON "listings" USING btree ("owner_id");--> statement-breakpoint

@@ -10,7 +10,8 @@ import {
   type Placeholder,
   type SQL,
 } from 'drizzle-orm';
-import { isActive, listings } from '../db/tables/listings.ts';
+import { listings } from '../db/tables/listings.ts';
+import { isActive } from '../db/tables/searchIndexes.ts';
 import type { Filters } from './filters.ts';
 
 function value(name: keyof Filters): Placeholder {

@@ -9,7 +9,7 @@ import {
   PET_TYPES,
   SEXES,
 } from '@lorg/contract';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import {
   check,
   customType,
@@ -23,8 +23,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { hasLength, inRange, instant } from './columns.ts';
-import { gridSquare } from './gridSquare.ts';
 import { posters } from './posters.ts';
+import { searchIndexes } from './searchIndexes.ts';
 import { summaryFields } from './summaryFields.ts';
 
 export const listingType = pgEnum('listing_type', LISTING_TYPES);
@@ -36,14 +36,6 @@ export const county = pgEnum('county', COUNTIES);
 export const listingStatus = pgEnum('listing_status', LISTING_STATUSES);
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
-
-/** A literal: with a parameter, a prepared statement could not use the partial indexes. */
-export const isActive = sql`status = 'active'`;
-
-/** True of every active row, but it keeps the map from choosing an index that must then be sorted. */
-function onlyForQueriesOn(value: SQLWrapper): SQL {
-  return sql`${isActive} and ${value} is not null`;
-}
 
 export const listings = pgTable(
   'listings',
@@ -79,29 +71,7 @@ export const listings = pgTable(
     ),
   },
   (table) => [
-    // The columns after the sort order let a scan filter rows without visiting the table.
-    index('listings_newest')
-      .on(table.createdAt, table.id, table.lat, table.lng, table.type, table.petType, table.county)
-      .where(isActive),
-    index('listings_newest_in_county')
-      .on(table.county, table.createdAt, table.id, table.petType, table.type)
-      .where(isActive),
-    index('listings_near')
-      .on(
-        gridSquare,
-        table.createdAt,
-        table.id,
-        table.lat,
-        table.lng,
-        table.type,
-        table.petType,
-        table.county,
-      )
-      .where(onlyForQueriesOn(gridSquare)),
-    index('listings_matches')
-      .on(table.petType, table.type, table.eventDate, table.lat, table.lng, table.id)
-      .where(onlyForQueriesOn(table.eventDate)),
-    index('listings_words').using('gin', table.searchWords).where(isActive),
+    ...searchIndexes(table),
     index('listings_owner').on(table.ownerId),
     uniqueIndex('listings_photo').on(table.photoKey),
     check(

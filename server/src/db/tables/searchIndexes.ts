@@ -1,0 +1,42 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { index, type ExtraConfigColumn, type IndexBuilder } from 'drizzle-orm/pg-core';
+import { gridSquare } from './gridSquare.ts';
+
+type SearchedColumns = Record<
+  'createdAt' | 'id' | 'lat' | 'lng' | 'county' | 'type' | 'petType' | 'eventDate' | 'searchWords',
+  ExtraConfigColumn
+>;
+
+/** A literal: with a parameter, a prepared statement could not use the partial indexes. */
+export const isActive = sql`status = 'active'`;
+
+/** True of every active row, but it keeps the map from choosing an index that must then be sorted. */
+function onlyForQueriesOn(value: SQLWrapper): SQL {
+  return sql`${isActive} and ${value} is not null`;
+}
+
+/** The indexes behind the map, search and matches. */
+export function searchIndexes(columns: SearchedColumns): IndexBuilder[] {
+  const { createdAt, id, lat, lng, county, type, petType, eventDate, searchWords } = columns;
+  // The columns after the sort order let a scan filter rows without visiting the table.
+  const filtered = [type, petType, eventDate];
+
+  return [
+    index('listings_newest')
+      .on(createdAt, id, lat, lng, ...filtered, county)
+      .where(isActive),
+    index('listings_newest_in_county')
+      .on(county, createdAt, id, ...filtered)
+      .where(isActive),
+    index('listings_near')
+      .on(gridSquare, createdAt, id, lat, lng, ...filtered)
+      .where(onlyForQueriesOn(gridSquare)),
+    index('listings_near_in_county')
+      .on(county, gridSquare, createdAt, id, lat, lng, ...filtered)
+      .where(onlyForQueriesOn(gridSquare)),
+    index('listings_matches')
+      .on(petType, type, eventDate, lat, lng, id)
+      .where(onlyForQueriesOn(eventDate)),
+    index('listings_words').using('gin', searchWords).where(isActive),
+  ];
+}
