@@ -18,7 +18,7 @@ export async function createServer(
   await migrateDatabase(config.DATABASE_URL);
 
   const db = openDatabase(config.DATABASE_URL);
-  const pagesDb = openPagesDatabase(config.DATABASE_URL);
+  const pagesDb = await openPagesDatabase(config.DATABASE_URL);
   const services = { db, pagesDb, mailer: createMailer(config), geocoder: loadGeocoder(), config };
   const app = buildApp(services, logger);
   const closing = new AbortController();
