@@ -15,25 +15,32 @@ function onlyForQueriesOn(value: SQLWrapper): SQL {
   return sql`${isActive} and ${value} is not null`;
 }
 
-/** The indexes behind the map, search and matches. */
+/** Pet type and county each lead an index, so that a rare pet or a small county costs no long scan. */
 export function searchIndexes(columns: SearchedColumns): IndexBuilder[] {
   const { createdAt, id, lat, lng, county, type, petType, eventDate, searchWords } = columns;
   // The columns after the sort order let a scan filter rows without visiting the table.
-  const filtered = [type, petType, eventDate];
+  const newest = [createdAt, id, lat, lng, type, eventDate] as const;
+  const bySquare = onlyForQueriesOn(gridSquare);
 
   return [
     index('listings_newest')
-      .on(createdAt, id, lat, lng, ...filtered, county)
+      .on(...newest, petType, county)
+      .where(isActive),
+    index('listings_newest_of_pet')
+      .on(petType, ...newest)
       .where(isActive),
     index('listings_newest_in_county')
-      .on(county, createdAt, id, ...filtered)
+      .on(county, ...newest, petType)
       .where(isActive),
     index('listings_near')
-      .on(gridSquare, createdAt, id, lat, lng, ...filtered)
-      .where(onlyForQueriesOn(gridSquare)),
+      .on(gridSquare, ...newest, petType)
+      .where(bySquare),
+    index('listings_near_of_pet')
+      .on(petType, gridSquare, ...newest)
+      .where(bySquare),
     index('listings_near_in_county')
-      .on(county, gridSquare, createdAt, id, lat, lng, ...filtered)
-      .where(onlyForQueriesOn(gridSquare)),
+      .on(county, gridSquare, ...newest, petType)
+      .where(bySquare),
     index('listings_matches')
       .on(petType, type, eventDate, lat, lng, id)
       .where(onlyForQueriesOn(eventDate)),
