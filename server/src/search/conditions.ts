@@ -19,7 +19,7 @@ function value(name: keyof Filters): Placeholder {
 }
 
 /** Drizzle turns a placeholder's Date into text only when it is told the column. */
-function instant(name: keyof Filters): Param {
+function instantValue(name: keyof Filters): Param {
   return sql.param(value(name), listings.createdAt);
 }
 
@@ -39,11 +39,11 @@ const CONDITIONS = {
   type: eq(listings.type, value('type')),
   petType: eq(listings.petType, value('petType')),
   county: eq(listings.county, value('county')),
-  postedFrom: gte(listings.createdAt, instant('postedFrom')),
+  postedFrom: gte(listings.createdAt, instantValue('postedFrom')),
   eventFrom: gte(listings.eventDate, value('eventFrom')),
   eventTo: lte(listings.eventDate, value('eventTo')),
   cursorId: sql`(${listings.createdAt}, ${listings.id})
-    < (${instant('cursorCreatedAt')}, ${value('cursorId')})`,
+    < (${instantValue('cursorCreatedAt')}, ${value('cursorId')})`,
 };
 
 type ConditionName = keyof typeof CONDITIONS;

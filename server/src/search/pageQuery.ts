@@ -27,7 +27,7 @@ export function pageQuery(
   publicUrl: string,
   { condition, size, order = NEWEST_FIRST }: PageShape,
 ) {
-  // Written in, because PostgreSQL plans a statement again each time when its limit is a parameter.
+  // Written in, because a plan that is made once cannot see a limit that comes as a parameter.
   const last = sql`${size}`.inlineParams();
 
   const found = sql`select * from ${listings} where ${condition} order by ${order} limit ${last} + 1`;
