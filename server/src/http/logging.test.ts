@@ -18,6 +18,14 @@ test.each([
   expect(await logAfter(status)).not.toContain('8.4711');
 });
 
+test('a map that loads leaves no bounds in the log', async () => {
+  await server.get('/listings', { bounds: '-8.4711,51.8,-8.3,52' });
+  // A routine read has no line to wait for, so a refusal follows it.
+  await server.get('/nowhere');
+
+  expect(await logAfter(404)).not.toContain('8.4711');
+});
+
 test('the log holds no token', async () => {
   const mary = await signIn(server);
 
